@@ -1,0 +1,116 @@
+// Finds a place as the user types: saved places at once, then the maps service's
+// results. It goes in a scrolling screen.
+
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import {
+  useMemo,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useAppView } from '../../context/EngineContext';
+import type { Destination } from '../../domain/draft';
+import { MAX_NAME_LENGTH } from '../../domain/records/fields';
+import {
+  destinationOf,
+  isSearchable,
+  matchingPlaces,
+} from '../../helpers/placeSearch';
+import { usePlaceSearch } from '../../hooks/usePlaceSearch';
+import { spacing } from '../../theme/theme';
+import AppText from './AppText';
+import FieldError from './FieldError';
+import PlaceRow from './PlaceRow';
+import SearchField from './SearchField';
+import SearchResults from './SearchResults';
+import SectionLabel from './SectionLabel';
+
+const MAX_SAVED_ROWS = 12;
+
+/** Children are shown under the field until something is typed. */
+interface Props extends PropsWithChildren {
+  /** For screen readers. */
+  label: string;
+  placeholder?: string;
+  initialText?: string;
+  autoFocus?: boolean;
+  showSaved?: boolean;
+  error?: string;
+  /** `placeId` is set for a saved place. */
+  onPick: (place: Destination) => void;
+}
+
+export default function PlaceSearch({
+  label,
+  placeholder = 'Place or address',
+  initialText = '',
+  autoFocus = false,
+  showSaved = true,
+  error,
+  onPick,
+  children,
+}: Props): ReactElement {
+  const places = useAppView(view => view.places);
+  const [text, setText] = useState(initialText);
+  const { search, retry } = usePlaceSearch(text);
+  const saved = useMemo(
+    () => (showSaved ? matchingPlaces(places, text) : []),
+    [showSaved, places, text]
+  );
+  const isBlank = text.trim() === '';
+
+  function handlePick(place: Destination): void {
+    Keyboard.dismiss();
+    onPick(place);
+  }
+
+  return (
+    <View style={styles.search}>
+      <SearchField
+        aria-label={label}
+        placeholder={placeholder}
+        value={text}
+        invalid={!!error}
+        autoFocus={autoFocus}
+        maxLength={MAX_NAME_LENGTH}
+        onChangeText={setText}
+      />
+      <FieldError message={error} />
+      {isBlank && children}
+      {saved.length > 0 && (
+        <View role="group" aria-label="Saved places">
+          <SectionLabel>Saved places</SectionLabel>
+          {saved.slice(0, MAX_SAVED_ROWS).map(place => (
+            <PlaceRow
+              key={place.id}
+              name={place.name}
+              address={place.address}
+              icon={Bookmark}
+              onPress={() => handlePick(destinationOf(place))}
+            />
+          ))}
+        </View>
+      )}
+      {saved.length > MAX_SAVED_ROWS && (
+        <AppText variant="small" color="secondary">
+          Type to find {saved.length - MAX_SAVED_ROWS} more.
+        </AppText>
+      )}
+      {!isBlank && !isSearchable(text) && (
+        <AppText variant="small" color="secondary">
+          Keep typing to search the map.
+        </AppText>
+      )}
+      <SearchResults
+        search={search}
+        onRetry={retry}
+        onPick={spot => handlePick({ ...spot, placeId: null })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { gap: spacing.m },
+});

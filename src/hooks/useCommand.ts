@@ -1,0 +1,41 @@
+// Runs a command for a control, and tells the user when it fails.
+
+import { useCallback, useState } from 'react';
+import { useToast } from '../context/ToastContext';
+import { CommandError } from '../domain/errors';
+
+interface CommandRunner {
+  /** `onDone` runs only if the command succeeded. */
+  run: <Result>(
+    command: () => Promise<Result>,
+    onDone?: (result: Result) => void
+  ) => void;
+  /** Hand it to the button, which then ignores a second press. */
+  busy: boolean;
+}
+
+export function useCommand(): CommandRunner {
+  const showToast = useToast();
+  const [running, setRunning] = useState(0);
+
+  const run = useCallback<CommandRunner['run']>(
+    (command, onDone) => {
+      setRunning(count => count + 1);
+      command()
+        .then(onDone)
+        .catch((error: unknown) =>
+          showToast({
+            isError: true,
+            message:
+              error instanceof CommandError
+                ? error.message
+                : "That didn't work. Try again.",
+          })
+        )
+        .finally(() => setRunning(count => count - 1));
+    },
+    [showToast]
+  );
+
+  return { run, busy: running > 0 };
+}
