@@ -5,7 +5,10 @@ import type { Engine } from '../../src/engine/types';
 import type { Services } from '../../src/services/types';
 import { intercept, never, type Call } from './intercept';
 
+let launches = 0;
+
 export class AppProcess {
+  readonly id = ++launches;
   readonly services: Services;
   readonly engine: Engine;
   #isAlive = true;

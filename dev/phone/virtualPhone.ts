@@ -138,11 +138,13 @@ export class VirtualPhone extends Hardware {
   }
 
   setPermission(name: PermissionName, status: PermissionStatus): Promise<void> {
-    return this.#inSettings(() => (this.permissions.statuses[name] = status));
+    this.permissions.statuses[name] = status;
+    return this.#backFromSettings();
   }
 
   setAirplaneMode(isOn: boolean): Promise<void> {
-    return this.#inSettings(() => (this.faults.airplaneMode = isOn));
+    this.faults.airplaneMode = isOn;
+    return this.#backFromSettings();
   }
 
   /** The app hears it only if it is asking for fixes, or a fence is crossed. */
@@ -158,11 +160,10 @@ export class VirtualPhone extends Hardware {
   }
 
   /** Changing one of the phone's settings means leaving the app and coming back. */
-  async #inSettings(change: () => unknown): Promise<void> {
-    const wasOnScreen = this.lifecycle.isOnScreen();
-    if (wasOnScreen) await this.lock();
-    change();
-    await (wasOnScreen ? this.open() : this.settle());
+  async #backFromSettings(): Promise<void> {
+    if (!this.lifecycle.isOnScreen()) return this.settle();
+    await this.lock();
+    await this.open();
   }
 
   #watch({ service, kind, proceed }: Call): unknown {

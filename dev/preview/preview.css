@@ -1,0 +1,6 @@
+/* The page around the phone. */
+
+body {
+  margin: 0;
+  font-family: 'Inter Variable', sans-serif;
+}
