@@ -1,0 +1,79 @@
+// Every destination in the history, busiest first, under a search field.
+
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { DestinationTally } from '../../domain/history/breakdowns';
+import { formatTrips } from '../../domain/history/wording';
+import { foldText } from '../../helpers/typedText';
+import { spacing } from '../../theme/theme';
+import AppText from '../ui/AppText';
+import Button from '../ui/Button';
+import PlaceRow from '../ui/PlaceRow';
+import Screen from '../ui/Screen';
+import SearchField from '../ui/SearchField';
+import LongList from './LongList';
+
+interface Props {
+  destinations: DestinationTally[];
+  onPick: (placeId: string) => void;
+  onCancel: () => void;
+}
+
+export default function DestinationPicker({
+  destinations,
+  onPick,
+  onCancel,
+}: Props): ReactElement {
+  const [text, setText] = useState('');
+  const matches = useMemo(() => {
+    const typed = foldText(text);
+    return destinations.filter(({ name, address }) =>
+      foldText(`${name} ${address}`).includes(typed)
+    );
+  }, [destinations, text]);
+
+  return (
+    <Screen body="list">
+      <View style={styles.bar}>
+        <View style={styles.field}>
+          <SearchField
+            aria-label="Search destinations"
+            placeholder="Search"
+            value={text}
+            onChangeText={setText}
+          />
+        </View>
+        <Button label="Cancel" variant="text" onPress={onCancel} />
+      </View>
+      <LongList
+        data={matches}
+        keyExtractor={destination => destination.placeId}
+        ListEmptyComponent={
+          <AppText color="secondary" centered style={styles.none}>
+            No destination matches. Try part of its name or address.
+          </AppText>
+        }
+        renderItem={({ item }) => (
+          <PlaceRow
+            name={item.name}
+            address={[formatTrips(item.tally.trips), item.address]
+              .filter(Boolean)
+              .join(' · ')}
+            onPress={() => onPick(item.placeId)}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: spacing.s,
+    paddingStart: spacing.gutter,
+  },
+  field: { flex: 1 },
+  none: { paddingVertical: spacing.xl },
+});

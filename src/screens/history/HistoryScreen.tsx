@@ -1,0 +1,62 @@
+// The on-time rate and every finished trip, for all destinations or for one.
+
+import History from 'lucide-react-native/icons/history';
+import { useMemo, useState, type ReactElement } from 'react';
+import DestinationFilter from '../../components/history/DestinationFilter';
+import HistoryLinks from '../../components/history/HistoryLinks';
+import NoHistory from '../../components/history/NoHistory';
+import RateCard from '../../components/history/RateCard';
+import ResultList from '../../components/history/ResultList';
+import Screen from '../../components/ui/Screen';
+import { tallyByDestination } from '../../domain/history/breakdowns';
+import { tallyOf } from '../../domain/history/tally';
+import { useHistory } from '../../hooks/useHistory';
+
+export default function HistoryScreen(): ReactElement {
+  const results = useHistory();
+  const [placeId, setPlaceId] = useState<string | null>(null);
+  const destinations = useMemo(() => tallyByDestination(results), [results]);
+  const chosen = destinations.find(place => place.placeId === placeId);
+  // A filter ends with its destination's last trip, or a later trip would revive it.
+  if (placeId !== null && !chosen) setPlaceId(null);
+
+  const shown = useMemo(
+    () =>
+      placeId === null
+        ? results
+        : results.filter(result => result.placeId === placeId),
+    [results, placeId]
+  );
+  const tally = useMemo(() => tallyOf(shown), [shown]);
+
+  if (results.length === 0) {
+    return (
+      <Screen title="History" header="tab">
+        <HistoryLinks />
+        <NoHistory
+          icon={History}
+          message="Each trip appears here when it ends, with how early or late you were."
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen title="History" header="tab" body="list">
+      <ResultList
+        results={shown}
+        header={
+          <>
+            <DestinationFilter
+              destinations={destinations}
+              chosen={chosen}
+              onChange={setPlaceId}
+            />
+            <RateCard tally={tally} />
+            <HistoryLinks />
+          </>
+        }
+      />
+    </Screen>
+  );
+}
