@@ -1,9 +1,6 @@
-/**
- * @format
- */
+// The phone's entry point: the app on its real services.
 
-import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
+import { createPhoneServices } from './src/services/createPhoneServices';
+import { startOnPhone } from './src/startOnPhone';
 
-AppRegistry.registerComponent(appName, () => App);
+startOnPhone(createPhoneServices());

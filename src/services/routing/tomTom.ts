@@ -2,15 +2,13 @@
 
 import { ServiceError } from '../../domain/errors';
 import { withinTimeLimit, type Send } from '../http';
+import { wellFormed } from '../wellFormed';
 import { readPlaces } from './tomTomReplies';
 import { timeJourney } from './tomTomRoute';
 import type { FoundPlace, GeocodeOptions, RoutingService } from './types';
 
 /** Longer than any address, and under 2 KB once escaped in any script. */
 const MAX_QUERY_LENGTH = 200;
-
-// Half a surrogate pair, which the cut can also leave, cannot be escaped.
-const NOT_PRINTABLE = /[\s\p{Control}\p{Surrogate}]+/gu;
 
 interface TomTomSettings {
   apiKey: string | undefined;
@@ -23,10 +21,8 @@ async function search(
   query: string,
   { near, typing }: GeocodeOptions
 ): Promise<FoundPlace[]> {
-  const text = query
-    .trim()
-    .slice(0, MAX_QUERY_LENGTH)
-    .replace(NOT_PRINTABLE, ' ')
+  const text = wellFormed(query.trim().slice(0, MAX_QUERY_LENGTH))
+    .replace(/[\s\p{Control}]+/gu, ' ')
     .trim();
   if (text === '') return [];
 
