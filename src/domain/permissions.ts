@@ -16,8 +16,13 @@ export const PERMISSION_NAMES = [
 export type PermissionName = (typeof PERMISSION_NAMES)[number];
 
 /** Only the phone's settings lift `blocked`. `unavailable`: it has no such thing. */
-export type PermissionStatus =
-  'granted' | 'askable' | 'blocked' | 'unavailable';
+export const PERMISSION_STATUSES = [
+  'granted',
+  'askable',
+  'blocked',
+  'unavailable',
+] as const;
+export type PermissionStatus = (typeof PERMISSION_STATUSES)[number];
 
 export type Permissions = Record<PermissionName, PermissionStatus>;
 

@@ -65,8 +65,8 @@ export const tripSchema = z.object({
   failure: z.enum(FAILURES).nullable(),
   /** When the last two refreshes began, oldest first. */
   attempts: z.array(z.number()),
-  /** Names the origin that was last asked about, so that a new one is noticed. */
-  askedFrom: z.string().nullable(),
+  /** The origin that was last asked about, so that a new one is noticed. */
+  askedFrom: pointSchema.extend({ isPhone: z.boolean() }).nullable(),
   weather: weatherCacheSchema.nullable(),
   buffer: bufferSchema,
   /** Null with no estimate. It stays in the past once leave-now has fired. */

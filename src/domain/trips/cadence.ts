@@ -1,0 +1,111 @@
+// When a trip's traffic is read again, and when a reading has gone stale.
+
+import { LIVE_WINDOW } from '../countdown';
+import { metresBetween } from '../geo';
+import { isMoving } from '../movement/whereabouts';
+import type { Trip } from '../records/trip';
+import {
+  isActive,
+  isWaiting,
+  latestLeave,
+  placeOf,
+  type Situation,
+  type State,
+} from '../state';
+import { DAY, HOUR, MINUTE, SECOND } from '../time';
+import type { TripOrigin } from './origin';
+
+/** An origin this far from the last one is another origin. */
+export const ORIGIN_SHIFT_M = 300;
+const RELOCATED_M = 50_000;
+
+/** A last reading, late enough to be fresh and early enough to beat the alert. */
+const LAST_LOOK_LEAD = 10 * SECOND;
+const LEAST_GAP = 30 * SECOND;
+
+function intervalFor(timeOut: number, onScreen: boolean): number {
+  if (timeOut < 15 * MINUTE) return MINUTE;
+  if (timeOut <= HOUR) return 2 * MINUTE;
+  if (timeOut <= LIVE_WINDOW || onScreen) return 5 * MINUTE;
+  // Staying awake all day would drain the battery.
+  return Math.min(HOUR, Math.max(5 * MINUTE, timeOut - LIVE_WINDOW));
+}
+
+function tickAfter(last: number, leaveAt: number, onScreen: boolean): number {
+  return last + intervalFor(leaveAt - last, onScreen);
+}
+
+/** A queued trip follows the cadence only in its last hour. */
+function plannedTick(trip: Trip, last: number, onScreen: boolean): number {
+  const leaveAt = latestLeave(trip);
+  const tick = tickAfter(last, leaveAt, onScreen);
+  return isActive(trip) ? tick : Math.max(tick, leaveAt - HOUR);
+}
+
+export function staleAt(trip: Trip): number | null {
+  if (!trip.estimate) return null;
+  const { fetchedAt } = trip.estimate;
+  if (trip.failure) return fetchedAt;
+  const missed = plannedTick(trip, fetchedAt, false);
+  return tickAfter(missed, latestLeave(trip), false);
+}
+
+/** However often the app wakes, a trip gets two requests a minute. */
+export function earliestRefresh({ attempts }: Trip): number {
+  return (attempts.at(-2) ?? -Infinity) + MINUTE;
+}
+
+function dueForNewOrigin(
+  state: State,
+  trip: Trip,
+  origin: TripOrigin,
+  tick: number,
+  now: number
+): number {
+  const { askedFrom } = trip;
+  if (!askedFrom) return now;
+  const shift = metresBetween(askedFrom, origin);
+  if (shift <= ORIGIN_SHIFT_M) return Infinity;
+  if (!askedFrom.isPhone || origin.kind !== 'phone') return now;
+  if (trip.arriveBy - now > DAY && shift < RELOCATED_M) return Infinity;
+  return state.whereabouts && isMoving(state.whereabouts.latest) ? tick : now;
+}
+
+function dueByTime(
+  trip: Trip,
+  last: number,
+  tick: number,
+  onScreen: boolean
+): number {
+  const dayBefore = trip.arriveBy - DAY;
+  if (trip.addressIssue) return Math.max(dayBefore, last + HOUR);
+  if (trip.failure === 'busy') return last + MINUTE;
+  if (trip.failure && trip.failure !== 'noRoute') return tick;
+  const lastLook = latestLeave(trip) - LAST_LOOK_LEAD;
+  return Math.min(
+    plannedTick(trip, last, onScreen),
+    last < dayBefore ? dayBefore : Infinity,
+    lastLook - last >= LEAST_GAP ? lastLook : Infinity
+  );
+}
+
+/** Infinite when there is nothing to ask. */
+export function refreshDueAt(
+  state: State,
+  trip: Trip,
+  origin: TripOrigin | null | undefined,
+  { now, onScreen }: Situation
+): number {
+  if (!origin || !isWaiting(trip) || !placeOf(state, trip)) return Infinity;
+  const last = trip.attempts.at(-1);
+  // An attempt in the future means that the clock was set back.
+  if (last === undefined || last > now) return now;
+  const tick = tickAfter(last, latestLeave(trip), onScreen);
+  return Math.max(
+    earliestRefresh(trip),
+    Math.min(
+      dueByTime(trip, last, tick, onScreen),
+      dueForNewOrigin(state, trip, origin, tick, now)
+    )
+  );
+}
