@@ -1,0 +1,71 @@
+// Joins on-screen, stored and one-off fixes into the one stream that the rules read.
+
+import type { Fix } from '../../domain/geo';
+import { applyFixes } from '../../domain/movement/applyFixes';
+import { FRESH_FIX } from '../../domain/movement/watch';
+import { locationNeed } from '../../domain/plan/location';
+import type { Core } from '../core';
+import { createLane, type Lane } from './lane';
+
+export interface Fixes {
+  /** Takes the fixes that native code has stored. */
+  backlog: Lane;
+  /** Asks for a fix, unless a fresh one is known. */
+  position: Lane;
+  /** Matches the on-screen watch to what the trips need. */
+  watch: Lane;
+  receive(fix: Fix): Promise<void>;
+}
+
+export function createFixes(core: Core): Fixes {
+  const { clock, location } = core.services;
+  const take = (fixes: Fix[]): Promise<void> =>
+    core.observe((state, situation) => applyFixes(state, fixes, situation));
+  let waiting: Fix[] = [];
+  let unansweredSince: number | null = null;
+
+  const backlog = createLane(clock, async () => {
+    // The last read hung. Trips must still end, and live fixes still count.
+    if (unansweredSince !== null) {
+      core.markCaughtUp(unansweredSince);
+      await take(waiting.splice(0));
+    }
+    const askedAt = clock.now();
+    unansweredSince = askedAt;
+    const stored = await location.backlog().catch(() => null);
+    unansweredSince = null;
+
+    const fixes = [...(stored?.fixes ?? []), ...waiting];
+    waiting = [];
+    await core.observe((state, situation) => {
+      core.markCaughtUp(askedAt);
+      return applyFixes(state, fixes, situation);
+    });
+    if (stored?.fixes.length && !core.view().problems.unsaved) {
+      await stored.acknowledge();
+    }
+  });
+
+  // Stored fixes are older, so they go through the rules first.
+  function receive(fix: Fix): Promise<void> {
+    waiting.push(fix);
+    return backlog.run();
+  }
+
+  const position = createLane(clock, async () => {
+    const { permissions, whereabouts } = core.state();
+    const age = Math.abs(clock.now() - (whereabouts?.trusted.at ?? 0));
+    if (permissions.location !== 'granted' || age < FRESH_FIX) return;
+    const fix = await location.current();
+    if (fix) await receive(fix);
+  });
+
+  const watch = createLane(clock, async () => {
+    const situation = core.situation();
+    location.watchOnScreen(
+      situation.onScreen ? locationNeed(core.state(), situation) : 'off'
+    );
+  });
+
+  return { backlog, position, watch, receive };
+}
