@@ -32,7 +32,7 @@ const DAY_COLUMNS: Column<RecapDay>[] = [
     heading: VERDICT_NAMES[verdict],
     text: ({ tally }: RecapDay) => String(tally[verdict]),
   })),
-  { heading: 'On-time rate', text: ({ tally }) => formatRate(tally) },
+  { heading: 'Rate', text: ({ tally }) => formatRate(tally) },
   { heading: 'Travel', text: ({ tally }) => formatMinutes(tally.travelMin) },
 ];
 
@@ -72,22 +72,22 @@ function tripList(
   if (trips.length <= MAX_ROOMY_TRIPS) {
     return table(
       [
-        { heading: 'Day', width: 9, text: date },
+        { heading: 'Day', width: 8, text: date },
         destination,
-        { heading: 'Arrive by', width: 10, text: clock('arriveBy') },
+        { heading: 'Due', width: 10, text: clock('arriveBy') },
         { heading: 'Left', width: 10, text: clock('departedAt') },
         { heading: 'Arrived', width: 10, text: clock('arrivedAt') },
         { heading: 'Travel', width: 11, text: travel },
-        { ...result, width: 15 },
+        { ...result, width: 17 },
       ],
       trips
     );
   }
   const columns = [
     { heading: 'Day', width: 14, text: date },
-    { heading: 'Arrive by', width: 17, text: clock('arriveBy') },
+    { heading: 'Due', width: 17, text: clock('arriveBy') },
     destination,
-    { ...result, width: 26 },
+    { ...result, width: 29 },
   ];
   const half = Math.ceil(trips.length / 2);
   return `<div class="tight">${table(columns, trips.slice(0, half))}${table(columns, trips.slice(half))}</div>`;

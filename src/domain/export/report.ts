@@ -30,7 +30,7 @@ p { margin: 4px 0 12px; }
 table { width: 100%; table-layout: fixed; border-collapse: collapse; }
 th, td { padding: 0 4px 0 0; border-bottom: 1px solid ${colors.rule}; text-align: left; white-space: nowrap; overflow: hidden; text-overflow: ellipsis; }
 th { border-color: ${colors.secondary}; }
-.tight { display: flex; gap: 20px; align-items: flex-start; font-size: 10px; line-height: 12.5px; }
+.tight { display: flex; gap: 20px; align-items: flex-start; font-size: 10px; line-height: 13px; }
 .note { margin-top: 12px; }
 header span, th, .note, .noArrival { color: ${colors.secondary}; }
 .onTime { color: ${colors.onTime}; }
