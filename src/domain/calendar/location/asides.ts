@@ -46,7 +46,7 @@ const PHRASE = new RegExp(
 const OPENS_WITH_CHOICE = new RegExp(`^${CHOICE}`);
 const ENDS_WITH_CHOICE = new RegExp(`${CHOICE}(?: in person)?(?: at)?$`);
 const LEAD_IN = new RegExp(
-  `(?<=^|[\\n,;|(] ?)(?:${PLACE_LABEL} ?:|(?:${FILLER} ){0,3}(?:at|@) |${MEETING_WORD} (?:in|outside) )`,
+  `(?<=^|[\\n,;|(] ?)(?:${PLACE_LABEL} ?:|(?:${FILLER} ){0,3}(?:at|@) |${MEETING_WORD} (?:in|outside) |(?:or|and) (?=\\d{1,4} |the ))`,
   'g'
 );
 

@@ -5,8 +5,9 @@ import { evidenceIn, type Evidence } from './evidence';
 import { CUT, fold, LETTER } from './folding';
 import { splitAtRoom, withFacilitiesAsRooms } from './rooms';
 
-/** No real field has this many, and each one costs time. */
+// No real field has this many, and each one costs time.
 const MAX_CLAUSES = 80;
+const MAX_ROOMS_IN_CLAUSE = 4;
 
 export interface Clause {
   text: string;
@@ -23,7 +24,7 @@ export interface Entry {
 
 // A full stop separates only after a word too long to be an abbreviation.
 const SEPARATOR = new RegExp(
-  ` ?(?:[\\n,;:|•·()[\\]{}<>${CUT}]|(?<![^ ${CUT}])(?:-+|/+|@)(?![^ ${CUT}])|(?<=${LETTER}{6}|\\d{4}|\\d[a-z]{2}|[${CUT})])(?<!str)[.!?](?= \\D|$)) ?|$`,
+  ` ?(?:[\\n,;|•·()[\\]{}<>${CUT}]|(?<!\\bno):|(?<![^ ${CUT}])(?:-+|/+|@)(?![^ ${CUT}])|(?<=${LETTER}{6}|\\d{4}|\\d[a-z]{2}|[${CUT})])(?<!str)[.!?](?= \\D|$)) ?|$`,
   'g'
 );
 const LOOSE_ENDS = /^[ "*.!?&+/@-]+|(?<![ "*!?&+/@-])[ "*!?&+/@-]+$/g;
@@ -44,8 +45,6 @@ function clausesIn(written: string, gap: string, limit: number): Clause[] {
     ...clausesIn(sides[1], '', limit - 1),
   ];
 }
-
-const MAX_ROOMS_IN_CLAUSE = 4;
 
 export function entriesIn(field: string): Entry[] {
   const text = withFacilitiesAsRooms(field);

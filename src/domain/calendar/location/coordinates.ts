@@ -14,7 +14,8 @@ const WITH_HEMISPHERES = [
 ];
 const WITH_SIGNS = [
   `lat(?:itude)?[ :=]*([+-]?${ANGLE})${BETWEEN}(?:lng|lon|long|longitude)[ :=]*([+-]?${ANGLE})`,
-  // Fewer decimals than this are more likely rooms, times or prices.
+  // Without a third decimal or a sign, a pair is more likely rooms or times.
+  '(?<=^\\(?)(?=.*(?:-|\\.\\d{3}))(-?\\d+\\.\\d+), ?(-?\\d+\\.\\d+)(?=\\)?$)',
   `([+-]?\\d{1,3}[.,]\\d{3,20})°?${BETWEEN}([+-]?\\d{1,3}[.,]\\d{3,20})°?`,
   `([+-]?(?=[\\d.]{1,6}°)${ANGLE})${BETWEEN}([+-]?(?=[\\d.]{1,6}°)${ANGLE})`,
 ];

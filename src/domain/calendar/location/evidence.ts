@@ -40,11 +40,15 @@ const POSTCODE_BEFORE_TOWN = new RegExp(
 );
 const EAST_ASIAN_STREET =
   /丁目|番地|[路街道巷弄段] ?\d+ ?[号號]|[市区區町村郡][^\s\d]{1,12} ?\d|[로길동] ?\d/;
-const HAS_STREET_WORD = new RegExp(`${STREET_WORD}|^c/`);
+const HAS_STREET_WORD = new RegExp(
+  `${STREET_WORD}|^c/|\\d [nsew] \\d+ [nsew]\\b`
+);
 const HAS_PLACE_WORD = new RegExp(`${PLACE_WORD}|[都道府県省市].{1,6}[市区區]`);
 const IS_PLACE_WORD = new RegExp(
   `^(?:${STREET_WORD}|${INSTITUTION}|${LANDMARK})$`
 );
+// "22 Bishopsgate"
+const NUMBERED_NAME = /^[1-9]\d{0,2} [A-Z][a-z]{5}/;
 const HAS_LETTERS = new RegExp(`${LETTER}.*${LETTER}`);
 const DETAIL = new RegExp(
   `^(?:${UNIT}\\.? ?#?(?:[a-z]|[a-z]?-?\\d[\\d./-]*[a-z]?)|#?\\d[\\d ./-]*${LETTER}?|s/n)$`
@@ -94,7 +98,9 @@ export function evidenceIn(text: string): Evidence {
   if (couldBeAnywhere(folded)) {
     return 'nothing';
   }
-  return HAS_PLACE_WORD.test(folded) ? 'venue' : 'name';
+  return HAS_PLACE_WORD.test(folded) || NUMBERED_NAME.test(text)
+    ? 'venue'
+    : 'name';
 }
 
 export function isAddress(evidence: Evidence): boolean {

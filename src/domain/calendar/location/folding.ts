@@ -12,12 +12,13 @@ export const UNSPACED = '\u0E00-\u0EFF\u3040-\u30FF\u3400-\u9FFF\uAC00-\uD7AF';
 
 export const LETTER = `[${SPACED}${UNSPACED}]`;
 
-const DECOMPOSABLE = /[\u00C0-\u024F\u0386-\u03CE\u1E00-\u1EFF\uFF01-\uFF5E]/;
+// Accented Latin and Greek, and the full-width forms.
+const DECOMPOSABLE = /[\u00C0-\u024F\u0386-\u03CE\u1E00-\u1EFF\uFF01-\uFF5E]/g;
 
 // Arabic, Persian, Devanagari, Bengali, Gujarati, Tamil and Thai.
 const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xae6, 0xbe6, 0xe50];
 
-const LOOKALIKES = Object.entries({
+const LOOKALIKES = {
   '-': '‐‑‒–—―−﹣',
   "'": '‘’′´ʼ',
   '"': '“”„″«»「」',
@@ -28,29 +29,36 @@ const LOOKALIKES = Object.entries({
   '°': 'º˚',
   i: 'ı',
   σ: 'ς',
-});
+};
 
-function foldCharacter(character: string): string {
-  const code = character.charCodeAt(0);
-  const zero = ZEROS.find(start => code >= start && code < start + 10);
-  if (zero !== undefined) {
-    return String(code - zero);
-  }
-  const plain = DECOMPOSABLE.test(character)
-    ? character.normalize('NFKD')
-    : character;
-  return (
-    LOOKALIKES.find(([, forms]) => forms.includes(character))?.[0] ??
-    plain.toLowerCase().charAt(0)
-  );
+const PLAIN_FORMS = new Map([
+  ...Object.entries(LOOKALIKES).flatMap(([plain, forms]) =>
+    [...forms].map(form => [form, plain] as const)
+  ),
+  ...ZEROS.flatMap(zero =>
+    [...'0123456789'].map(
+      (digit, value) => [String.fromCharCode(zero + value), digit] as const
+    )
+  ),
+]);
+const HAS_PLAIN_FORM = new RegExp(`[${[...PLAIN_FORMS.keys()].join('')}]`, 'g');
+
+// On a phone each `normalize` is a call into the system, so ask only once.
+const baseLetters = new Map<string, string>();
+
+function baseOf(letter: string): string {
+  const base = baseLetters.get(letter) ?? letter.normalize('NFKD').charAt(0);
+  baseLetters.set(letter, base);
+  return base;
 }
 
 /** Lower case, no accents, and plain digits and punctuation. */
 export function fold(text: string): string {
   return (
     text
-      .replace(/[^\n -~]/g, foldCharacter)
+      .replace(DECOMPOSABLE, baseOf)
       .toLowerCase()
+      .replace(HAS_PLAIN_FORM, form => PLAIN_FORMS.get(form) ?? form)
       // Japanese keyboards give the long-vowel mark for a hyphen.
       .replace(/(?<=\d)[ーｰ](?=\d)/g, '-')
   );

@@ -21,7 +21,7 @@ const BARE_LINK = [
   '\\d{1,3}(?:\\.\\d{1,3}){3}(?![\\d.])',
 ].join('|');
 // A map link typed by hand may have a space between its two coordinates.
-const REST = `(?:, (?=-?\\d+\\.\\d{3})|${UNLESS_ADDRESS_FOLLOWS}[^\\s<>])*`;
+const REST = `(?:, (?=-?\\d+\\.\\d{3})|(?![;|](?:\\d{1,4}|[a-z]+),? [a-z])${UNLESS_ADDRESS_FOLLOWS}[^\\s<>])*`;
 
 const LINK = new RegExp(
   `(?:(?<![a-z])(?:${SCHEME})|(?<![${SPACED}\\d@._-])(?![\\w.+-]{1,64}@)(?:${BARE_LINK}))${REST}${BEFORE_PUNCTUATION}`,
@@ -33,12 +33,18 @@ const EMAIL = new RegExp(
   'g'
 );
 
+const DISPLAY_NAME = new RegExp(
+  `(?<=^|[\\n,;|])[^\\n,;|\\d<]{1,60}<\\n?${CUT}>`,
+  'g'
+);
+const LEADS_TO_MAP = /^[^?]*\bmaps?\b/;
+
 export function withoutLinks(text: string): { text: string; links: string[] } {
   const links: string[] = [];
-  const rest = cut(text, LINK, (start, end) => {
+  const rest = cut(text, LINK, (start, end, folded) => {
     links.push(text.slice(start, end));
     // A name often comes before its link, and a passcode after it.
-    return `\n${CUT}`;
+    return LEADS_TO_MAP.test(folded.slice(start, end)) ? '\n' : `\n${CUT}`;
   });
-  return { text: cut(rest, EMAIL), links };
+  return { text: cut(cut(rest, EMAIL), DISPLAY_NAME), links };
 }

@@ -18,6 +18,7 @@ const CERTAIN = [
   `(?:${PHONE_LABEL}[ .:]{0,3})?(?<![\\d+-])(?:\\+?1[ .-]?)?(?:\\(\\d{3}\\) ?|\\d{3}[.-])\\d{3}[.-]\\d{4}(?![.-]?\\d)`,
   `${PHONE_LABEL}[ .:#]{0,3}[(+]{0,2}(?=[\\d ().-]{3})(?!${NUMBERED_STREET})${GROUPS}`,
   `(?<![a-z\\d])\\(?\\+ ?(?!${NUMBERED_STREET})${GROUPS}`,
+  '\\b(?:1-)?8\\d\\d-[a-z\\d]{2,3}-?[a-z]{4,7}\\b',
   '\\bx\\d{3,5}\\b',
 ].map(source => source + KEYS_AFTER);
 const PHONE_NUMBER = new RegExp(CERTAIN.join('|'), 'g');

@@ -7,96 +7,113 @@ import { fold, startsInLowerCase } from './folding';
 const MAX_WORDS_IN_NAME = 8;
 const MAX_WORDS_IN_TOWN = 4;
 
+const STATE = /^[A-Z]{2}(?:$| \d{5})/;
+const HOUSE_NUMBER = /^(?:no\.? ?|#)?\d{1,3}\D?$/i;
+
 interface Setting {
   previous: Clause | undefined;
   next: Clause | undefined;
   kept: Clause[];
 }
 
-const hasColon = (clause?: Clause): boolean => /[:：]/.test(clause?.gap ?? '');
-const isRemoved = (clause?: Clause): boolean =>
-  clause?.kind === 'cut' || clause?.kind === 'room';
-const hasLongNumber = ({ text }: Clause): boolean =>
-  /\d(?: ?\d){3}/.test(fold(text));
+const gapBefore = (clause?: Clause): string => fold(clause?.gap ?? '');
+const followsColon = (clause?: Clause): boolean =>
+  gapBefore(clause).includes(':');
+const followsBreak = (clause: Clause): boolean =>
+  /[,\n]/.test(gapBefore(clause));
+const isRemoved = (clause?: Clause): boolean => clause?.text === '';
+const isLowerCase = ({ text }: Clause): boolean =>
+  startsInLowerCase(text) && text === text.toLowerCase();
 
 // A number that is neither the house's nor the first postcode may be a code.
-function isStrayNumber(clause: Clause, { previous, kept }: Setting): boolean {
+function hasStrayNumber(clause: Clause, { previous, kept }: Setting): boolean {
+  const digits = /\d(?: ?\d){3,}/.exec(fold(clause.text))?.[0];
   return (
-    hasLongNumber(clause) &&
-    (previous !== kept.at(-1) || kept.some(({ text }) => hasPostcode(text)))
+    digits !== undefined &&
+    (previous !== kept.at(-1) ||
+      kept.some(({ text }) => hasPostcode(text)) ||
+      (clause.text.length === 4 && !gapBefore(clause).includes(',')))
   );
 }
 
 function keepsDetail(clause: Clause, setting: Setting): boolean {
   const { previous, next, kept } = setting;
-  if (hasColon(clause) || (previous?.kind === 'cut' && clause.gap === '')) {
+  if (followsColon(clause) || (isRemoved(previous) && clause.gap === '')) {
     return false;
   }
-  return kept.length > 0
-    ? !isRemoved(previous) && !isStrayNumber(clause, setting)
-    : // "12, rue de Rivoli"
-      /^\d{1,3}\D?$/.test(clause.text) &&
-        next?.kind === 'venue' &&
-        next.gap.includes(',');
+  if (kept.length > 0) {
+    return !isRemoved(previous) && !hasStrayNumber(clause, setting);
+  }
+  // "12, rue de Rivoli"
+  return (
+    HOUSE_NUMBER.test(clause.text) &&
+    next?.kind === 'venue' &&
+    followsBreak(next)
+  );
+}
+
+function keepsTown(clause: Clause, last: Clause, setting: Setting): boolean {
+  const { previous, next, kept } = setting;
+  const wordCount = clause.text.split(' ').length;
+  const isNote =
+    wordCount > MAX_WORDS_IN_TOWN ||
+    (wordCount > 1 && isLowerCase(clause) && /[A-Z]/.test(last.text));
+  if (isNote || hasStrayNumber(clause, setting)) {
+    return false;
+  }
+  const isComplete = hasPostcode(last.text);
+  if (!isComplete && (last.kind !== 'name' || kept.length === 1)) {
+    return !isRemoved(previous) || followsBreak(clause);
+  }
+  return (
+    previous === last &&
+    !(isRemoved(next) && next?.gap === '') &&
+    (!isComplete || followsBreak(clause))
+  );
 }
 
 function keepsName(clause: Clause, setting: Setting): boolean {
   const { previous, next, kept } = setting;
-  const wordCount = clause.text.split(' ').length;
   const runsOnFromCut = previous?.kind === 'cut' && clause.gap === '';
   const runsIntoCut = next?.kind === 'cut' && next.gap === '';
-  if (runsOnFromCut || hasColon(clause) || hasColon(next)) {
+  // Around a colon are a label and its value, in whatever language.
+  if (runsOnFromCut || followsColon(clause) || followsColon(next)) {
     return false;
   }
   const last = kept.at(-1);
-  if (!last) {
-    return !runsIntoCut && wordCount <= MAX_WORDS_IN_NAME;
-  }
+  return last
+    ? keepsTown(clause, last, setting)
+    : !runsIntoCut && clause.text.split(' ').length <= MAX_WORDS_IN_NAME;
+}
 
-  const isNote =
-    wordCount > MAX_WORDS_IN_TOWN ||
-    (startsInLowerCase(clause.text) &&
-      clause.text === clause.text.toLowerCase() &&
-      last.text !== last.text.toLowerCase() &&
-      wordCount > 1);
-  if (
-    isNote ||
-    (hasLongNumber(clause) && kept.some(({ text }) => hasPostcode(text)))
-  ) {
-    return false;
+// Not "Room: Hyde Park", nor the rest of a note such as "enter by the park".
+function keepsVenue(clause: Clause, { previous, kept }: Setting): boolean {
+  if (!isRemoved(previous) || gapBefore(clause).includes(',')) {
+    return true;
   }
-  const needsTown =
-    !hasPostcode(last.text) && (last.kind !== 'name' || kept.length === 1);
-  if (needsTown) {
-    return previous?.kind !== 'cut' || /[,\n]/.test(clause.gap);
-  }
-  const isAfterthought =
-    hasPostcode(last.text) && !/[,\n]/.test(fold(clause.gap));
-  return previous === last && !runsIntoCut && !isAfterthought;
+  return !(
+    (previous?.kind === 'room' && followsColon(clause)) ||
+    kept.some(({ kind }) => isAddress(kind)) ||
+    isLowerCase(clause)
+  );
 }
 
 function keeps(clause: Clause, setting: Setting): boolean {
-  const { previous, kept } = setting;
   switch (clause.kind) {
     case 'street':
     case 'postcode':
       return true;
-    case 'venue': {
-      // "Room: Hyde Park", or what is left of a note after the address.
-      const isRoomName = previous?.kind === 'room' && hasColon(clause);
-      const isLeftOver =
-        isRemoved(previous) &&
-        !clause.gap.includes(',') &&
-        (kept.some(({ kind }) => isAddress(kind)) ||
-          (clause.text === clause.text.toLowerCase() &&
-            startsInLowerCase(clause.text)));
-      return !isRoomName && !isLeftOver;
-    }
+    case 'venue':
+      return keepsVenue(clause, setting);
     case 'name':
       return keepsName(clause, setting);
     case 'detail':
       return keepsDetail(clause, setting);
-    default:
+    case 'nothing':
+      // "Mobile, AL"
+      return setting.next?.gap === ', ' && STATE.test(setting.next.text);
+    case 'room':
+    case 'cut':
       return false;
   }
 }

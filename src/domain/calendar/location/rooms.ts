@@ -18,7 +18,7 @@ import {
   ROOM_FACILITY,
 } from './words/rooms';
 
-const NUMBER = `\\.? ?(?:#|no\\.? ?|nr\\.? ?|№ ?)?(?:(?:[a-z]{1,2}[.-]?)?\\d[\\da-z./-]*|[a-z]${WORD_END}(?!'))`;
+const NUMBER = `\\.?[ -]?(?:#|no\\.? ?|nr\\.? ?|№ ?)?(?:(?:[a-z]{1,2}[.-]?)?\\d[\\da-z./-]*|[a-z]${WORD_END}(?!'))`;
 const ORDINAL = `(?<![\\d-])\\d{1,3}(?:st|nd|rd|th|er|e|eme|de|[.°ªoa]|-?й)?`;
 
 const FLOOR_PHRASE = [

@@ -41,6 +41,9 @@ const LABELLED = [
 
 const POSTCODE_LABELS = new RegExp(`${POSTCODE_LABEL}:? ?`, 'g');
 const KEYPAD_ENTRY = /\*\d{3,}[#*]?|#\d{5,}#?|#?(?<!\d)\d{3,}[#*](?!\d{1,3}-)/g;
+// "abc-defg-hij" and "K7Q2-9XWM".
+const GROUPED_CODE =
+  /(?<![\w-])(?:[a-z]{3}-[a-z]{4}-[a-z]{3}|(?=[A-Z\d-]{0,20}(?:[A-Z]\d|\d[A-Z]))[A-Z\d]{3,8}(?:-[A-Z\d]{3,12})+)(?![\w-])/g;
 const TOKEN = /[a-z\d_=%$!?^~]{5,}/g;
 const ADDRESS_TOKEN = new RegExp(
   `^(?:\\d{1,5}(?:[a-z]|st|nd|rd|th|bis|ter|eme)|(?:${PLACE_WORD}|${UNIT})\\d{1,3}[a-z]?)$`
@@ -70,5 +73,5 @@ export function withoutBareCodes(text: string): string {
   const rest = cut(text, TOKEN, (start, end, folded) =>
     looksLikeCode(text.slice(start, end), folded.slice(start, end)) ? CUT : null
   );
-  return cut(rest, KEYPAD_ENTRY);
+  return cut(rest, KEYPAD_ENTRY).replace(GROUPED_CODE, CUT);
 }

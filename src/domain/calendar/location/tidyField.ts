@@ -39,7 +39,7 @@ const INVISIBLE =
 const STRAY_JOINER =
   /(?<![\u0621-\u064A\u0671-\u06D3]|[\u0900-\u0963]|[\u0980-\u0DFF])(?:\u200C|\u200D)/g;
 const STYLED_CHARACTER = /\uD835[\uDC00-\uDFFF]|[\u2460-\u24EA\u2121]/g;
-const PICTURE = /[\uD83C-\uD83E][\uDC00-\uDFFF]|[\u2190-\u2BFF]/g;
+const PICTURE = /[\uD83C-\uD83E][\uDC00-\uDFFF]|[\u2190-\u21FF\u2300-\u2BFF]/g;
 // Half a surrogate pair cannot be put in a URL.
 const UNPRINTABLE =
   /[^\n -~\u00A0-\uFFFF]|[\uD800-\uDBFF](?![\uDC00-\uDFFF])|(?<![\uD800-\uDBFF])[\uDC00-\uDFFF]/g;

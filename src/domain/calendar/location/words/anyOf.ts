@@ -5,14 +5,27 @@ import { fold, SPACED, UNSPACED } from '../folding';
 export const WORD_START = `(?<![${SPACED}])`;
 export const WORD_END = `(?![${SPACED}])`;
 
+const MORE_LETTERS = `[${SPACED}]{0,24}`;
 const IS_UNSPACED = new RegExp(`[${UNSPACED}]`);
 
-function sourceOf(terms: string[]): string {
-  return terms
-    .join('|')
+function sourceOf(term: string): string {
+  return term
     .replace(/[.+?]/g, '\\$&')
     .replace(/ /g, '[ -]?')
-    .replace(/\*/g, `[${SPACED}]{0,24}`);
+    .replace('*', MORE_LETTERS);
+}
+
+// Hermes tries alternatives one by one, so they are grouped by first letter.
+function alternatives(terms: string[]): string {
+  const groups = new Map<string, string[]>();
+  for (const term of terms) {
+    const group = groups.get(term.charAt(0)) ?? [];
+    groups.set(term.charAt(0), [...group, sourceOf(term.slice(1))]);
+  }
+  const sources = [...groups].map(
+    ([first, rests]) => `${first}(?:${rests.join('|')})`
+  );
+  return sources.length > 0 ? `(?:${sources.join('|')})` : '(?!)';
 }
 
 /**
@@ -26,14 +39,13 @@ export function anyOf(list: string): string {
     .filter(Boolean)
     .sort((a, b) => b.length - a.length);
   const unspaced = terms.filter(term => IS_UNSPACED.test(term));
-  const spaced = terms.filter(term => !IS_UNSPACED.test(term));
-  const words = spaced.filter(term => !term.startsWith('*'));
-  const endings = spaced.flatMap(term =>
-    term.startsWith('*') ? [term.slice(1)] : []
+  const endings = terms.filter(term => term.startsWith('*'));
+  const words = terms.filter(
+    term => !unspaced.includes(term) && !endings.includes(term)
   );
-  if (endings.length > 0) {
-    words.push(`*(${endings.join('|')})`);
-  }
-  const whole = sourceOf(words).replace('(', '(?:');
-  return `(?:${[`${WORD_START}(?:${whole})${WORD_END}`, ...unspaced].join('|')})`;
+  const compounds =
+    endings.length > 0
+      ? `|${MORE_LETTERS}${alternatives(endings.map(term => term.slice(1)))}`
+      : '';
+  return `(?:${WORD_START}(?=[${SPACED}])(?:${alternatives(words)}${compounds})${WORD_END}|${alternatives(unspaced)})`;
 }

@@ -4,7 +4,7 @@
 import { anyOf } from './anyOf';
 
 const SERVICES = `
-  zoom, zoomgov, teams, microsoft teams, ms teams, teams*, google meet, g meet
+  zoom, zoomgov, teams, microsoft teams, ms teams, google meet, g meet
   google hangout*, hangouts, google duo, webex, cisco webex, skype, face time
   skype for business, lync, whats app, telegram, viber, we chat, messenger, slack
   discord, go to meeting, go to webinar, bluejeans, jitsi, whereby, amazon chime
@@ -16,11 +16,11 @@ const SERVICES = `
 
 const REMOTE = `
   on line, virtual*, virtuel*, virtueel, remote, remotely, remoto, remota, hybrid*
-  híbrid*, webinar*, webinaire, webcast, live stream*, video call, video chat
-  video conf*, video konf*, video meeting, video link, videollamada, videochamada
-  videochiamata, videobellen, videomöte, web conf*, web konf*, web meeting, visio
-  visioconf*, teleconf*, telecon, telehealth, telko, phone, phone call, call
-  calls, calling, concall, dial, dial in, telephon*, telefon*, telefoon, appel
+  híbrid*, webinar*, webinaire, webcast, live stream*, visio
+  telecon, telehealth, telko, phone, phone call, call
+  calls, calling, concall, dial, dial in, telephone, téléphonique, telefon, teléfono
+  telefone, telefonisch*, telefonat*, telefonicznie, conference bridge, audio bridge
+  telefoon, appel
   anruf, einwahl*, llamada, chamada, ligação, chiamata, en ligne, à distance
   distanciel, télétravail, en línea, a distancia, teletrabajo, a distanza, zdalnie
   på distans, digitalt, etä, etäkokous, verkossa, çevrimiçi, uzaktan, trực tuyến
@@ -32,9 +32,10 @@ const REMOTE = `
 `;
 
 const UNDECIDED = `
-  tbd, tbc, tba, t.b.d, t.b.c, t.b.a, n/a, n.a, to be, to follow, not yet, not set
+  tbd, tbc, tba, t.b.d, t.b.c, t.b.a, n/a, n.a, to be, to follow, yet, not set
   not applicable, not specified, not sure, no location, unknown, undecided
-  somewhere, anywhere, wherever, à définir, à confirmer, à déterminer, à préciser
+  somewhere, anywhere, everywhere, nowhere, elsewhere, wherever
+  à définir, à confirmer, à déterminer, à préciser
   à venir, por definir, por confirmar, por determinar, a confirmar, a combinar
   pendiente, da definire, da confermare, noch, wird, folgt, unbekannt, n.v.t
   n.t.b, nader te, nog te, volgt, meddelas, do ustalenia, уточня*, не указано
@@ -49,4 +50,9 @@ const NOTES = `
   preguntar, contacto, contato
 `;
 
-export const ASIDE = anyOf(SERVICES + REMOTE + UNDECIDED + NOTES);
+// Many languages write these as one word: "Teamsmöte", "videollamada".
+const MEDIUM = 'zoom|teams|skype|webex|online|video|visio|web|tele|telefon';
+const SESSION =
+  'meeting|call|chat|link|[ck]onf[a-z]*|termin|besprechung|vergadering|bellen|m[oø][td]e|llamada|chamada|chiamata';
+
+export const ASIDE = `(?:\\b(?:${MEDIUM})[ -]?(?:${SESSION})\\b|${anyOf(SERVICES + REMOTE + UNDECIDED + NOTES)})`;

@@ -30,7 +30,7 @@ export const MEETING_WORD = anyOf(`
   all day, busy, private, personal, team, weekly, daily, sync, stand up, catch up
   review, interview, event, session, class, appointment, breakfast, brunch, lunch
   dinner, drinks, location, locations, address, venue, map, maps, google maps
-  directions, website, tickets, réunion, lien, présentiel, sur place, reunión
+  gps, coordinates, directions, website, tickets, réunion, lien, présentiel, sur place, reunión
   enlace, presencial, reunião, riunione, presenza, besprechung, termin, präsenz
   ort, vergadering, overleg, möte, møte, møde, kokous, spotkanie, schůzka
   toplantı*, rapat, собрание, встреча, конференция, ссылка, нет

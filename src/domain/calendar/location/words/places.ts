@@ -10,7 +10,7 @@ export const STREET_ENDING = anyOf(`
   broadway, plaza, parade, quay, wharf, embankment, esplanade, mews, grove, hill
   gardens, walk, alley, yard, circus, marg, nagar, salai
   *straße, *strasse, *str, *weg, *platz, *gasse, *allee, *damm, *ufer, *markt
-  *chaussee, *straat, *laan, *plein, *gracht, *kade, *singel, *dijk
+  *chaussee, *graben, *insel, *steig, *straat, *laan, *plein, *gracht, *kade, *singel, *dijk
   *gatan, *gata, *vägen, *torget, *gade, *vej, *plads, *veien, *katu, *intie
   utca, út, tér, körút, caddesi, cad, cd, sokak, sokağı, sk, bulvarı, meydanı
 `);

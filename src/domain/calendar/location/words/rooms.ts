@@ -4,7 +4,7 @@ import { anyOf } from './anyOf';
 
 /** A room, with or without a name or number. */
 export const ROOM = anyOf(`
-  room, rm, conference room, conf room, conf. room, conf rm, meeting room
+  room, conference room, conf room, conf. room, conf rm, meeting room
   mtg room, mtg rm, board room, class room, ball room, break room, training room
   seminar room, huddle room, huddle space, meeting space, meeting pod
   phone booth, lecture hall, lecture theatre, lecture theater
@@ -20,7 +20,7 @@ export const ROOM = anyOf(`
 
 /** A room only when a number or letter follows. */
 export const NUMBERED_ROOM = anyOf(`
-  rooms, conf, conference, cr, office, desk, pod, booth, cubicle, lab, huddle
+  rooms, rm, conf, conference, cr, office, desk, pod, booth, cubicle, lab, huddle
   table, auditorium, breakout, bureau, büro, oficina, despacho, ufficio, stanza
   rum, rom, lokaal, pokój, oda, phòng, каб, ауд, офис, оф, зал
 `);

@@ -18,7 +18,7 @@ export const CODE_LABEL = anyOf(`
   meeting id, meeting number, meeting no, conference id, conf id, webinar id
   besprechungs id, vergadering id, identifiant, key pad, lock box, key safe
   key box, buzzer, intercom, interphone, citofono, combination, confirmation
-  booking ref*, код, домофон, пин, идентификатор, κωδικός, קוד, رمز, कोड, รหัส
+  conf #, booking ref*, код, домофон, пин, идентификатор, κωδικός, קוד, رمز, कोड, รหัส
   コード, 会议号, 會議號, 门禁, 验证码, 코드
 `);
 
