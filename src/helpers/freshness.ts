@@ -43,7 +43,7 @@ export function formatMoment(instant: number, now: number, zone: Zone): string {
   const clock = formatClock(instant, zone);
   return localDay(instant, zone) === localDay(now, zone)
     ? clock
-    : `${formatDay(instant, now, zone)}, ${clock}`;
+    : `${clock} (${formatDay(instant, now, zone)})`;
 }
 
 /** "Offline · Last updated 08:05". Null while the estimate is fresh or absent. */

@@ -14,6 +14,13 @@ interface CommandRunner {
   busy: boolean;
 }
 
+/** Only a CommandError's own message is fit for a screen. */
+export function explain(error: unknown): string {
+  return error instanceof CommandError
+    ? error.message
+    : "That didn't work. Try again.";
+}
+
 export function useCommand(): CommandRunner {
   const showToast = useToast();
   const [running, setRunning] = useState(0);
@@ -23,15 +30,7 @@ export function useCommand(): CommandRunner {
       setRunning(count => count + 1);
       command()
         .then(onDone)
-        .catch((error: unknown) =>
-          showToast({
-            isError: true,
-            message:
-              error instanceof CommandError
-                ? error.message
-                : "That didn't work. Try again.",
-          })
-        )
+        .catch(error => showToast({ isError: true, message: explain(error) }))
         .finally(() => setRunning(count => count - 1));
     },
     [showToast]

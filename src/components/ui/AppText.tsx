@@ -12,6 +12,8 @@ import {
 // Display sizes are large already, and would outgrow the screen if doubled.
 const MAX_SCALE: Partial<Record<TextVariant, number>> = {
   countdown: 1.1,
+  countdownLong: 1.1,
+  unit: 1.25,
   figure: 1.25,
   title: 1.5,
 };

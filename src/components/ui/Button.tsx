@@ -29,6 +29,8 @@ interface Props {
   spokenLabel?: string;
   variant?: ButtonVariant;
   icon?: LucideIcon;
+  /** Sets the icon above a smaller label, so that three fit in a row. */
+  stacked?: boolean;
   busy?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -40,6 +42,7 @@ export default function Button({
   spokenLabel = label,
   variant = 'primary',
   icon,
+  stacked = false,
   busy = false,
   disabled = false,
   style,
@@ -55,6 +58,7 @@ export default function Button({
       disabled={disabled || busy}
       style={[
         styles.button,
+        stacked && styles.stacked,
         fill && { backgroundColor: colors[fill] },
         disabled && styles.disabled,
         style,
@@ -66,7 +70,12 @@ export default function Button({
       ) : (
         <>
           {icon && <Icon icon={icon} color={text} size={18} />}
-          <AppText variant="strong" color={text} centered style={styles.label}>
+          <AppText
+            variant={stacked ? 'smallStrong' : 'strong'}
+            color={text}
+            centered
+            style={styles.label}
+          >
             {label}
           </AppText>
         </>
@@ -84,6 +93,11 @@ const styles = StyleSheet.create({
     minHeight: 50,
     padding: spacing.m,
     borderRadius: radius.button,
+  },
+  stacked: {
+    flexDirection: 'column',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
   },
   label: { flexShrink: 1 },
   disabled: { opacity: 0.45 },

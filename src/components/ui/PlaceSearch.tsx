@@ -22,11 +22,13 @@ import { spacing } from '../../theme/theme';
 import AppText from './AppText';
 import FieldError from './FieldError';
 import PlaceRow from './PlaceRow';
+import PlaceShortcuts from './PlaceShortcuts';
 import SearchField from './SearchField';
 import SearchResults from './SearchResults';
 import SectionLabel from './SectionLabel';
 
-const MAX_SAVED_ROWS = 12;
+const SHORTCUTS = 2;
+const MAX_SAVED_ROWS = 8;
 
 /** Children are shown under the field until something is typed. */
 interface Props extends PropsWithChildren {
@@ -36,6 +38,8 @@ interface Props extends PropsWithChildren {
   initialText?: string;
   autoFocus?: boolean;
   showSaved?: boolean;
+  /** Until something is typed, the two most visited places lead as shortcuts. */
+  showShortcuts?: boolean;
   error?: string;
   /** `placeId` is set for a saved place. */
   onPick: (place: Destination) => void;
@@ -47,6 +51,7 @@ export default function PlaceSearch({
   initialText = '',
   autoFocus = false,
   showSaved = true,
+  showShortcuts = false,
   error,
   onPick,
   children,
@@ -54,11 +59,13 @@ export default function PlaceSearch({
   const places = useAppView(view => view.places);
   const [text, setText] = useState(initialText);
   const { search, retry } = usePlaceSearch(text);
-  const saved = useMemo(
+  const matches = useMemo(
     () => (showSaved ? matchingPlaces(places, text) : []),
     [showSaved, places, text]
   );
   const isBlank = text.trim() === '';
+  const shortcuts = matches.slice(0, showShortcuts && isBlank ? SHORTCUTS : 0);
+  const saved = matches.slice(shortcuts.length);
 
   function handlePick(place: Destination): void {
     Keyboard.dismiss();
@@ -78,6 +85,12 @@ export default function PlaceSearch({
       />
       <FieldError message={error} />
       {isBlank && children}
+      {shortcuts.length > 0 && (
+        <PlaceShortcuts
+          places={shortcuts}
+          onPick={place => handlePick(destinationOf(place))}
+        />
+      )}
       {saved.length > 0 && (
         <View role="group" aria-label="Saved places">
           <SectionLabel>Saved places</SectionLabel>

@@ -1,0 +1,88 @@
+// Home: the countdown of the active trip, or the way to add one.
+
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import Plus from 'lucide-react-native/icons/plus';
+import { useEffect, useRef, type ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
+import ActiveTrip from '../../components/home/ActiveTrip';
+import NextTripCard from '../../components/home/NextTripCard';
+import PermissionBanners from '../../components/home/PermissionBanners';
+import ProblemBanners from '../../components/home/ProblemBanners';
+import UnderWayCard from '../../components/home/UnderWayCard';
+import EmptyState from '../../components/ui/EmptyState';
+import IconButton from '../../components/ui/IconButton';
+import Screen from '../../components/ui/Screen';
+import { useAppView } from '../../context/EngineContext';
+import { useServices } from '../../context/ServicesContext';
+import { nextTrip } from '../../helpers/nextTrip';
+
+export default function HomeScreen(): ReactElement {
+  const navigation = useNavigation();
+  const { lifecycle } = useServices();
+  const active = useAppView(view => view.active);
+  const underWay = useAppView(view => view.underWay);
+  const next = useAppView(nextTrip);
+  const scroller = useRef<ScrollView>(null);
+  const handleAdd = (): void => navigation.navigate('TripEditor');
+
+  // A new trip, or a tap on an alert, must bring the number into view.
+  useScrollToTop(scroller);
+  useEffect(() => {
+    const showTop = (): void =>
+      scroller.current?.scrollTo({ y: 0, animated: false });
+    showTop();
+    return lifecycle.onOpenHome(showTop);
+  }, [lifecycle, active?.id]);
+
+  const pressing = (
+    <>
+      <PermissionBanners urgent />
+      <ProblemBanners />
+      {underWay.map(trip => (
+        <UnderWayCard key={trip.id} trip={trip} />
+      ))}
+      {next && (
+        <NextTripCard
+          trip={next}
+          label={active ? 'Leaves sooner' : 'Next up'}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      title="Doorcue"
+      header="tab"
+      headerAction={
+        <IconButton icon={Plus} label="Add trip" filled onPress={handleAdd} />
+      }
+      scrollRef={scroller}
+    >
+      {active ? (
+        <ActiveTrip key={active.id} trip={active}>
+          {pressing}
+        </ActiveTrip>
+      ) : (
+        <>
+          {pressing}
+          <EmptyState
+            icon={DoorOpen}
+            title={next ? 'Nothing to leave for yet' : 'Where to next?'}
+            message={
+              next
+                ? 'A queued trip starts counting down an hour before you need to leave.'
+                : 'Say where and when. Doorcue watches the traffic and tells you when to leave.'
+            }
+            action={{
+              label: next ? 'Add another trip' : 'No trip — add one',
+              onPress: handleAdd,
+            }}
+          />
+        </>
+      )}
+      <PermissionBanners />
+    </Screen>
+  );
+}
