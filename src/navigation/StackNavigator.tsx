@@ -10,6 +10,7 @@ import OnboardingScreen from '../screens/onboarding/OnboardingScreen';
 import PaywallScreen from '../screens/paywall/PaywallScreen';
 import PlaceEditorScreen from '../screens/places/PlaceEditorScreen';
 import TemplateScreen from '../screens/queue/TemplateScreen';
+import AppIconScreen from '../screens/settings/AppIconScreen';
 import CalendarsScreen from '../screens/settings/CalendarsScreen';
 import DeveloperInfoScreen from '../screens/settings/DeveloperInfoScreen';
 import MeetingKeywordsScreen from '../screens/settings/MeetingKeywordsScreen';
@@ -48,6 +49,7 @@ export default function StackNavigator(): ReactElement {
             name="MeetingKeywords"
             component={MeetingKeywordsScreen}
           />
+          <Stack.Screen name="AppIcon" component={AppIconScreen} />
           <Stack.Screen name="Privacy" component={PrivacyScreen} />
           <Stack.Screen name="DeveloperInfo" component={DeveloperInfoScreen} />
           {/* They only rise like modals: a real one would cover dialogs and toasts. */}
