@@ -6,6 +6,8 @@ import { minutesLeft, toneAt } from '../../src/domain/countdown';
 import { formatMinutes, formatTravel } from '../../src/domain/format';
 import type { Plan, Snapshot, SnapshotTrip } from '../../src/domain/plan/types';
 import { MINUTE } from '../../src/domain/time';
+import { WAKE_REASONS } from '../../src/services/lifecycle/types';
+import { themeFor } from '../../src/theme/theme';
 import { namedPlans } from './plans';
 
 function readingOf(trip: SnapshotTrip | undefined, now: number, calm: boolean) {
@@ -74,6 +76,11 @@ async function main() {
       ),
     })),
     undecodable: undecodable(withTrips.plan),
+    wakeReasons: WAKE_REASONS,
+    colours: {
+      light: themeFor('light', withTrips.plan.snapshot.accent.light).colors,
+      dark: themeFor('dark', withTrips.plan.snapshot.accent.dark).colors,
+    },
   };
   mkdirSync('build/native', { recursive: true });
   writeFileSync('build/native/fixtures.json', JSON.stringify(fixtures));

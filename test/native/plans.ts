@@ -1,75 +1,69 @@
-// The plans that the native tests decode and draw.
+// The plans that the native tests decode and draw. Each is what the real engine
+// last handed to the bridge of a virtual phone.
 
-import { AMBER_LEAD } from '../../src/domain/countdown';
+import type { PhoneOptions } from '../../dev/phone/types';
 import {
-  PLAN_VERSION,
-  type Plan,
-  type SnapshotTrip,
-} from '../../src/domain/plan/types';
+  createVirtualPhone,
+  type VirtualPhone,
+} from '../../dev/phone/virtualPhone';
 import { HOUR, MINUTE } from '../../src/domain/time';
 
-const NOW = Date.UTC(2027, 0, 11, 7, 0);
-
-function trip(
-  name: string,
-  leaveIn: number,
-  more: Partial<SnapshotTrip> = {}
-): SnapshotTrip {
-  const leaveAt = NOW + leaveIn;
-  return {
-    id: `trip-${leaveIn}`,
-    name,
-    mode: 'drive',
-    started: false,
-    startsAt: leaveAt - HOUR,
-    amberAt: leaveAt - AMBER_LEAD,
-    leaveAt,
-    arriveBy: leaveAt + 25 * MINUTE,
-    travelSec: 1200,
-    checkedAt: NOW,
-    staleAt: NOW + 10 * MINUTE,
-    ...more,
-  };
+interface Scenario extends PhoneOptions {
+  play(phone: VirtualPhone): Promise<unknown>;
 }
 
-function plan(trips: SnapshotTrip[], calm = false): Plan {
-  const live = trips.some(({ started }) => started);
-  return {
-    version: PLAN_VERSION,
-    snapshot: {
-      version: PLAN_VERSION,
-      calm,
-      accent: { exact: '#0761E0', light: '#0761E0', dark: '#64B0FF' },
-      trips,
+const SCENARIOS: Record<string, Scenario> = {
+  'no trip': { play: phone => phone.settle() },
+  'one trip': { play: ({ user }) => user.addTrip() },
+  calm: {
+    paid: true,
+    async play({ engine, user }) {
+      await engine.changeSettings({ calmMode: true, customHex: '#FFD60A' });
+      await user.addTrip();
     },
-    reloadWidgets: true,
-    alarms: trips.map(({ id, leaveAt, name }) => ({
-      id,
-      at: leaveAt,
-      title: `Leave now for ${name}`,
-    })),
-    fences: live
-      ? [{ id: 'origin', lat: 52.52, lon: 13.405, radiusM: 300 }]
-      : [],
-    location: live ? 'precise' : 'off',
-    liveUntil: live ? NOW + 3 * HOUR : null,
-    underWayTo: null,
-    nextWakeAt: trips.length > 0 ? NOW + 2 * MINUTE : null,
-  };
-}
+  },
+  'a day of trips': {
+    paid: true,
+    async play({ now, user }) {
+      const cafe = await user.addPlace(`Café "東京" ${'🚗'.repeat(20)}`);
+      await user.addTrip();
+      await user.addTrip({
+        to: cafe.name,
+        mode: 'walk',
+        arriveBy: now + 6 * HOUR + 0.5,
+      });
+      await user.addTrip({ to: 'Gym', arriveBy: now + 26 * HOUR });
+    },
+  },
+  'a later trip': { play: ({ user }) => user.addTrip({ inMin: 10 * 60 }) },
+  'typed minutes': {
+    async play(phone) {
+      await phone.setAirplaneMode(true);
+      await phone.engine.typeTravelMinutes(await phone.user.addTrip(), 25);
+    },
+  },
+  'time to leave': {
+    async play(phone) {
+      await phone.user.addTrip();
+      await phone.advance(36 * MINUTE);
+    },
+  },
+  'under way': {
+    play: async ({ engine, user }) => engine.markLeft(await user.addTrip()),
+  },
+};
 
 export async function namedPlans() {
-  const office = trip('Office', 35 * MINUTE, { started: true });
-  const cafe = trip('Café "東京" 🚗', 4 * HOUR + 0.5, {
-    mode: 'walk',
-    checkedAt: null,
-    travelSec: 450.5,
-  });
-  return Object.entries({
-    'no trip': plan([]),
-    'one trip': plan([office]),
-    calm: plan([office], true),
-    'a day of trips': plan([office, cafe]),
-    'a later trip': plan([cafe]),
-  }).map(([name, value]) => ({ name, madeAt: NOW, plan: value }));
+  const plans = [];
+  for (const [name, { play, ...options }] of Object.entries(SCENARIOS)) {
+    const phone = createVirtualPhone(options);
+    await phone.user.onboard();
+    await play(phone);
+    await phone.settle();
+    const { plan } = phone.bridge;
+    if (!plan) throw new Error(`The engine made no plan for "${name}".`);
+    plans.push({ name, madeAt: phone.now, plan });
+    phone.kill();
+  }
+  return plans;
 }
