@@ -3,6 +3,7 @@
 import assert from 'node:assert/strict';
 import { basename, dirname } from 'node:path';
 import { test } from 'node:test';
+import { PALETTES } from '../../../../src/theme/palettes';
 import { themeFor } from '../../../../src/theme/theme';
 import {
   captures,
@@ -79,7 +80,7 @@ for (const [scheme, folder] of [
         ({ attributes, text }) => [attributes.name?.replace('_t', 'T'), text]
       )
     );
-    const { colors } = themeFor(scheme, native.action);
+    const { colors } = themeFor(scheme, PALETTES[0].action[scheme]);
     assert.deepEqual({ ...colors, ...native }, colors);
   });
 }
