@@ -68,8 +68,9 @@ function alertsAmong(
   });
 }
 
-async function shownAlerts(): Promise<PendingAlert[]> {
-  return alertsAmong(await notifee.getDisplayedNotifications());
+async function delivered(): Promise<string[]> {
+  const shown = await notifee.getDisplayedNotifications();
+  return alertsAmong(shown).map(({ id }) => id);
 }
 
 async function book(notification: Notification, at: number): Promise<void> {
@@ -82,14 +83,9 @@ async function book(notification: Notification, at: number): Promise<void> {
   });
 }
 
-async function showNow(
-  notification: Notification,
-  { id, at }: PendingAlert
-): Promise<void> {
+async function showNow(notification: Notification, id: string): Promise<void> {
   await notifee.cancelTriggerNotification(id);
-  const firedMeanwhile = (await shownAlerts()).some(
-    shown => shown.id === id && shown.at === at
-  );
+  const firedMeanwhile = (await delivered()).includes(id);
   if (!firedMeanwhile) await notifee.displayNotification(notification);
 }
 
@@ -99,12 +95,12 @@ export function createPhoneNotifications(): NotificationService {
       await notifee.createChannels([LEAVE_NOW_CHANNEL, REMINDER_CHANNEL]);
       const notification = compose({ id, at }, kind, text);
       return at - Date.now() < SHORTEST_NOTICE
-        ? showNow(notification, { id, at })
+        ? showNow(notification, id)
         : book(notification, at);
     },
     cancel: id => notifee.cancelNotification(id),
     permission: notificationAccess.check,
     pending: async () => alertsAmong(await notifee.getTriggerNotifications()),
-    delivered: async () => (await shownAlerts()).map(({ id }) => id),
+    delivered,
   };
 }
