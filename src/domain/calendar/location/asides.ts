@@ -17,8 +17,9 @@ const CONTEXT_LENGTH = 60;
 // Marks the word itself, until the phrase around it has been found.
 const MARK = '\uFFFD';
 
+// "10:30" and "7pm", but not the end of the postcode "CB7 4PM".
 const TIME =
-  '\\b\\d\\d?(?:(?:[:.]\\d\\d)? ?[ap]m(?! [a-z])|(?:[:.]\\d\\d)?[ap]m|:\\d\\d?)\\b';
+  '\\b(?<![a-z]\\d[a-z\\d]? )\\d\\d?(?:(?:[:.]\\d\\d)? ?[ap]m(?! [a-z])|(?:[:.]\\d\\d)?[ap]m|:\\d\\d?)\\b';
 const ASIDE_WORD = new RegExp(
   `${MISLEADING_TOWN}|${ASIDE}|${CODE_WORD}|${TIME}`,
   'g'
@@ -28,7 +29,7 @@ const IS_TOWN = new RegExp(`^${MISLEADING_TOWN}$`);
 const FILLER = `(?:${MEETING_WORD}|${LITTLE_WORD}|[&+/])`;
 const ONE_NAME = `(?:(?!${FILLER})${WORD} )?`;
 const STREET_FOLLOWS = new RegExp(
-  `^ ${ONE_NAME}(?!dr\\.? [a-z])${STREET_ENDING}`
+  `^ ${ONE_NAME}(?!dr\\.? [a-z])${STREET_ENDING}|^ \\d{1,3}[a-z]?, \\d{4,5} [a-z]`
 );
 const VENUE_FOLLOWS = new RegExp(
   `^[ -]${ONE_NAME}(?!${EVERYDAY_PLACE}|via |dr\\b)(?=${PLACE_WORD})`
@@ -45,6 +46,7 @@ const PHRASE = new RegExp(
 );
 const OPENS_WITH_CHOICE = new RegExp(`^${CHOICE}`);
 const ENDS_WITH_CHOICE = new RegExp(`${CHOICE}(?: in person)?(?: at)?$`);
+// "Address:", "Lunch at" and "Meet outside".
 const LEAD_IN = new RegExp(
   `(?<=^|[\\n,;|(] ?)(?:${PLACE_LABEL} ?:|(?:${FILLER} ){0,3}(?:at|@) |${MEETING_WORD} (?:in|outside) |(?:or|and) (?=\\d{1,4} |the ))`,
   'g'

@@ -51,7 +51,7 @@ const IS_PLACE_WORD = new RegExp(
 const NUMBERED_NAME = /^[1-9]\d{0,2} [A-Z][a-z]{5}/;
 const HAS_LETTERS = new RegExp(`${LETTER}.*${LETTER}`);
 const DETAIL = new RegExp(
-  `^(?:${UNIT}\\.? ?#?(?:[a-z]|[a-z]?-?\\d[\\d./-]*[a-z]?)|#?\\d[\\d ./-]*${LETTER}?|s/n)$`
+  `^(?:${UNIT}\\.? ?#?(?:[a-z]|[a-z]?-?\\d[\\d./-]*[a-z]?)|#?\\d[\\d ./-]*${LETTER}?|s/n|(?:main|north|south|east|west) (?:building|wing|annexe?|hall|campus))$`
 );
 const LITTLE_WORDS = new RegExp(LITTLE_WORD, 'g');
 const FILLER = new RegExp(

@@ -13,15 +13,16 @@ const SCHEME =
   '[a-z][a-z\\d+.-]{0,30}://|(?:geo|google\\.navigation|maps|mailto|sips?|h323|callto|skype|facetime(?:-audio)?|msteams|zoommtg|spotify):(?! )|///';
 const HOST = '(?:[a-z\\d_-]{1,63}\\.){1,8}';
 // "St.Louis" and "Av.de Mayo" are missing a space, and are not hosts.
-const ABBREVIATION = '(?:st|ste|av|avda|ave|rd|dr|mt|pl|ul|jl|no|[a-z])\\.';
+const ABBREVIATION = '(?:st|ste|av|avda|ave|bd|rd|dr|mt|pl|ul|jl|no|[a-z])\\.';
 const BARE_LINK = [
   'www\\.',
   `${HOST}[a-z]{2,24}(?::\\d+)?[/?]`,
   `(?!${ABBREVIATION}[a-z]+(?![a-z.]))${HOST}(?:com|org|net|edu|gov|info|biz|app|dev|live|online|video|link|chat|[a-z]{2})(?![${SPACED}\\d])`,
   '\\d{1,3}(?:\\.\\d{1,3}){3}(?![\\d.])',
 ].join('|');
+const PLACE_FOLLOWS = '[;|](?:\\d{1,4}|[a-z]+),? [a-z]';
 // A map link typed by hand may have a space between its two coordinates.
-const REST = `(?:, (?=-?\\d+\\.\\d{3})|(?![;|](?:\\d{1,4}|[a-z]+),? [a-z])${UNLESS_ADDRESS_FOLLOWS}[^\\s<>])*`;
+const REST = `(?:, (?=-?\\d+\\.\\d{3})|(?!${PLACE_FOLLOWS})${UNLESS_ADDRESS_FOLLOWS}[^\\s<>])*`;
 
 const LINK = new RegExp(
   `(?:(?<![a-z])(?:${SCHEME})|(?<![${SPACED}\\d@._-])(?![\\w.+-]{1,64}@)(?:${BARE_LINK}))${REST}${BEFORE_PUNCTUATION}`,
@@ -33,10 +34,12 @@ const EMAIL = new RegExp(
   'g'
 );
 
+// What is left of "Sam Lee <sam@example.org>".
 const DISPLAY_NAME = new RegExp(
   `(?<=^|[\\n,;|])[^\\n,;|\\d<]{1,60}<\\n?${CUT}>`,
   'g'
 );
+// A name beside a map link, even a short one, is surely a place.
 const LEADS_TO_MAP = /^[^?]*\bmaps?\b/;
 
 export function withoutLinks(text: string): { text: string; links: string[] } {

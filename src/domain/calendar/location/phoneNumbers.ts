@@ -9,19 +9,25 @@ import { PHONE_LABEL } from './words/secrets';
 const MIN_PHONE_DIGITS = 7;
 const CONTEXT_LENGTH = 60;
 
-const GROUPS = '\\d+(?:(?:[ ./·-]|\\) ?-?| ?\\(| [/-] |[/-] )\\d+)*';
+/** Joins the groups in "030 / 23125", but not a house number that follows. */
+export const WIDE_JOIN = `(?: [/-] ?|[/-] )(?!\\d{1,3} ${LETTER}|${NUMBERED_STREET})`;
+const GROUPS = `\\d+(?:(?:[ ./·-]|\\) ?-?| ?\\(|${WIDE_JOIN})\\d+)*`;
+// An extension, or the ",,4471#" that a phone dials once connected.
 const KEYS_AFTER =
   '(?: ?(?:x|ext\\.?) ?\\d+)?(?:[,;]{2,}[\\d*#]+|[,;][\\d*]+#|[#*]\\d*)*';
 
 const CERTAIN = [
   // North American numbers go first, as their shape shows where they end.
   `(?:${PHONE_LABEL}[ .:]{0,3})?(?<![\\d+-])(?:\\+?1[ .-]?)?(?:\\(\\d{3}\\) ?|\\d{3}[.-])\\d{3}[.-]\\d{4}(?![.-]?\\d)`,
+  // After "Tel." or a plus sign, however short.
   `${PHONE_LABEL}[ .:#]{0,3}[(+]{0,2}(?=[\\d ().-]{3})(?!${NUMBERED_STREET})${GROUPS}`,
   `(?<![a-z\\d])\\(?\\+ ?(?!${NUMBERED_STREET})${GROUPS}`,
+  // "1-800-FLOWERS" and "x4471".
   '\\b(?:1-)?8\\d\\d-[a-z\\d]{2,3}-?[a-z]{4,7}\\b',
   '\\bx\\d{3,5}\\b',
 ].map(source => source + KEYS_AFTER);
 const PHONE_NUMBER = new RegExp(CERTAIN.join('|'), 'g');
+// Stops short of an ordinal or a floor: "1200 112th Ave".
 const DIGIT_RUN = new RegExp(
   `(?:\\((?=\\d+\\)))?${GROUPS}(?!\\d|(?:st|nd|rd|th|f)\\b|[階层楼층号호])${KEYS_AFTER}|\\d+`,
   'g'
@@ -46,11 +52,13 @@ const ADDRESS_NUMBER = new RegExp(
     `‹[1-9]\\d{0,4} \\d{1,3}› ${STREET_ENDING}`,
   ].join('|')
 );
+// "Drottninggatan 53 111 21 Stockholm"
 const HOUSE_AND_POSTCODE = new RegExp(
   `‹(?!\\d{4} \\d{4}›)${HOUSE} (?:[/-] )?(?:${POSTCODE})› ${LETTER}`
 );
+// "Keizersgracht 609 020-5551234"
 const NUMBER_BEFORE_PHONE = new RegExp(
-  `^(?:${HOUSE}|[1-9]\\d{4})(?= [/-] | ?\\(| 0)(?=(?:\\D*\\d){9})`
+  `^(?:${HOUSE}|[1-9]\\d{4})(?=(?: [/-] | ?\\(| 0\\d)(?:\\D*\\d){${MIN_PHONE_DIGITS}})`
 );
 
 /** What to leave in place of a run of digits, or null to leave all of it. */

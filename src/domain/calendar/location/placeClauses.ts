@@ -22,6 +22,7 @@ const followsColon = (clause?: Clause): boolean =>
 const followsBreak = (clause: Clause): boolean =>
   /[,\n]/.test(gapBefore(clause));
 const isRemoved = (clause?: Clause): boolean => clause?.text === '';
+const wordCount = ({ text }: Clause): number => text.split(' ').length;
 const isLowerCase = ({ text }: Clause): boolean =>
   startsInLowerCase(text) && text === text.toLowerCase();
 
@@ -54,10 +55,9 @@ function keepsDetail(clause: Clause, setting: Setting): boolean {
 
 function keepsTown(clause: Clause, last: Clause, setting: Setting): boolean {
   const { previous, next, kept } = setting;
-  const wordCount = clause.text.split(' ').length;
   const isNote =
-    wordCount > MAX_WORDS_IN_TOWN ||
-    (wordCount > 1 && isLowerCase(clause) && /[A-Z]/.test(last.text));
+    wordCount(clause) > MAX_WORDS_IN_TOWN ||
+    (wordCount(clause) > 1 && isLowerCase(clause) && /[A-Z]/.test(last.text));
   if (isNote || hasStrayNumber(clause, setting)) {
     return false;
   }
@@ -81,9 +81,15 @@ function keepsName(clause: Clause, setting: Setting): boolean {
     return false;
   }
   const last = kept.at(-1);
-  return last
-    ? keepsTown(clause, last, setting)
-    : !runsIntoCut && clause.text.split(' ').length <= MAX_WORDS_IN_NAME;
+  if (last) {
+    return keepsTown(clause, last, setting);
+  }
+  const followsDroppedName = previous?.kind === 'name' && clause.gap === ', ';
+  return (
+    !runsIntoCut &&
+    !followsDroppedName &&
+    wordCount(clause) <= MAX_WORDS_IN_NAME
+  );
 }
 
 // Not "Room: Hyde Park", nor the rest of a note such as "enter by the park".
@@ -98,7 +104,19 @@ function keepsVenue(clause: Clause, { previous, kept }: Setting): boolean {
   );
 }
 
+// "…, parking is off 5th Ave" mentions a street, but not the one to go to.
+function isSentenceAfterStreet(clause: Clause, { kept }: Setting): boolean {
+  return (
+    clause.kind === 'street' &&
+    /^[A-Za-z]+(?: [a-z]+){2} |^[a-z]+ [a-z]+ \d{4}/.test(clause.text) &&
+    kept.some(({ kind, text }) => kind === 'street' && /[A-Z]/.test(text))
+  );
+}
+
 function keeps(clause: Clause, setting: Setting): boolean {
+  if (isSentenceAfterStreet(clause, setting)) {
+    return false;
+  }
   switch (clause.kind) {
     case 'street':
     case 'postcode':

@@ -1,13 +1,25 @@
 // Reduces a location field to the one place that it names, as it was written.
 
 import { withoutAsides } from './asides';
+import { withoutBareCodes } from './bareCodes';
 import { chooseEntries, type Candidate } from './chooseEntries';
 import { entriesIn } from './clauses';
 import { withoutPhoneNumbers } from './phoneNumbers';
-import { withoutBareCodes, withoutLabelledSecrets } from './secrets';
+import { withoutLabelledSecrets } from './secrets';
+import { shorten } from './tidyField';
 
+/** How much is read of what is left once the links are out. */
+const MAX_TEXT_LENGTH = 1000;
 /** Anything longer is prose, and is not sent. */
 const MAX_QUERY_LENGTH = 300;
+
+// Labels go first, while each is still beside the secret that it announces.
+const CLEANERS = [
+  withoutLabelledSecrets,
+  withoutPhoneNumbers,
+  withoutBareCodes,
+  withoutAsides,
+];
 
 export interface PlaceText {
   /** Safe to send to the geocoder. Empty when the field names no place. */
@@ -33,8 +45,9 @@ function textOf({ clauses, kept }: Candidate): string {
 /** Takes tidied text that has had its links taken out. */
 export function placeTextOf(text: string): PlaceText {
   const entries = entriesIn(
-    withoutAsides(
-      withoutBareCodes(withoutPhoneNumbers(withoutLabelledSecrets(text)))
+    CLEANERS.reduce(
+      (rest, clean) => clean(rest),
+      shorten(text, MAX_TEXT_LENGTH)
     )
   );
   const chosen = chooseEntries(entries);

@@ -21,16 +21,25 @@ import {
 const NUMBER = `\\.?[ -]?(?:#|no\\.? ?|nr\\.? ?|№ ?)?(?:(?:[a-z]{1,2}[.-]?)?\\d[\\da-z./-]*|[a-z]${WORD_END}(?!'))`;
 const ORDINAL = `(?<![\\d-])\\d{1,3}(?:st|nd|rd|th|er|e|eme|de|[.°ªoa]|-?й)?`;
 
+// "3rd floor", "Level 5" and "18階", but not Florida's "FL 33101".
 const FLOOR_PHRASE = [
-  `(?:${ORDINAL}|${FLOOR_NAME})[ -]?(?:${FLOOR}(?! \\d{1,2}\\b(?! [a-z]))|fl\\b(?! \\d{5}))\\.?`,
+  `(?:${ORDINAL}|${FLOOR_NAME})[ -]?(?:${FLOOR}(?! \\d{1,2}\\b(?! [a-z]))|\\bfl\\b(?! \\d{5}))\\.?`,
   `(?:${FLOOR}|${WORD_START}fl)[.:]? ?-?\\d{1,3}\\b`,
   `(?:地下|\\bb|(?<![\\d-]))\\d{1,3}(?:[階层層楼樓층]|/f\\b|f$)`,
 ].join('|');
 // Booking systems name rooms by site, floor and name: "LON-4-Thames".
 const BOOKING_NAME = '^[a-z]{2,}\\d*(?:-[a-z]+){0,3}-[a-z]?\\d[a-z\\d.]*-.*';
 
+// "第3会議室", "Room 2.14" and "301호".
+const ROOM_WITH_NUMBER = [
+  `(?:第.|(?<![\\d-])\\d+)${ROOM}(?:${NUMBER})?`,
+  `(?:${ROOM}|${NUMBERED_ROOM})(?! ${NUMBERED_STREET})${NUMBER}`,
+  '(?<![\\d-])\\d+[室호]',
+].join('|');
+
+// A business is matched first and outside any group, so that it is passed over.
 const INTERIOR = new RegExp(
-  `${ROOM_AS_BUSINESS}(?! \\d)|(${FLOOR_PHRASE})|((?:第.|(?<![\\d-])\\d+)${ROOM}(?:${NUMBER})?|(?:${ROOM}(?! ${NUMBERED_STREET})|${NUMBERED_ROOM}(?! ${NUMBERED_STREET}))${NUMBER}|(?<![\\d-])\\d+[室호])|(${ROOM}|${BOOKING_NAME})`,
+  `${ROOM_AS_BUSINESS}(?! \\d)|(${FLOOR_PHRASE})|(${ROOM_WITH_NUMBER})|(${ROOM}|${BOOKING_NAME})`,
   'g'
 );
 const FACILITIES = new RegExp(

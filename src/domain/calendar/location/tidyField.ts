@@ -44,13 +44,12 @@ const PICTURE = /[\uD83C-\uD83E][\uDC00-\uDFFF]|[\u2190-\u21FF\u2300-\u2BFF]/g;
 const UNPRINTABLE =
   /[^\n -~\u00A0-\uFFFF]|[\uD800-\uDBFF](?![\uDC00-\uDFFF])|(?<![\uD800-\uDBFF])[\uDC00-\uDFFF]/g;
 
-// Half a phone number looks like a house number, so the cut is made at the end
-// of a whole line or clause.
-function shorten(text: string): string {
-  if (text.length <= MAX_FIELD_LENGTH) {
+/** Cuts after a whole line or clause: half a phone number looks like a house's. */
+export function shorten(text: string, limit: number): string {
+  if (text.length <= limit) {
     return text;
   }
-  const head = text.slice(0, MAX_FIELD_LENGTH);
+  const head = text.slice(0, limit);
   const ends = ['\n', '; ', ', ', '<br'].map(end => head.lastIndexOf(end));
   return head.slice(0, Math.max(0, ...ends));
 }
@@ -76,7 +75,7 @@ function replaceTag(tag: string, name: string): string {
 
 export function tidyField(text: string): string {
   return (
-    shorten(text)
+    shorten(text, MAX_FIELD_LENGTH)
       .replace(/&(?:amp;)?(#\d+|#x[\da-f]+|[a-z]+);/gi, decodeEntity)
       .replace(TAG, replaceTag)
       // Some calendar feeds leave iCalendar's escapes in.

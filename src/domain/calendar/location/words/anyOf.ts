@@ -2,7 +2,8 @@
 
 import { fold, SPACED, UNSPACED } from '../folding';
 
-export const WORD_START = `(?<![${SPACED}])`;
+/** Not within a British postcode, such as "RM1 2PW", whose letters are no word. */
+export const WORD_START = `(?<![${SPACED}\\d])(?![a-z]{1,2}\\d[a-z\\d]? ?\\d[a-z]{2}\\b)`;
 export const WORD_END = `(?![${SPACED}])`;
 
 const MORE_LETTERS = `[${SPACED}]{0,24}`;

@@ -32,7 +32,7 @@ const REMOTE = `
 `;
 
 const UNDECIDED = `
-  tbd, tbc, tba, t.b.d, t.b.c, t.b.a, n/a, n.a, to be, to follow, yet, not set
+  tbd, tbc, tba, t.b.d, t.b.c, t.b.a, n/a, n.a, to be, to follow, yet, soon, to come, not set
   not applicable, not specified, not sure, no location, unknown, undecided
   somewhere, anywhere, everywhere, nowhere, elsewhere, wherever
   à définir, à confirmer, à déterminer, à préciser
@@ -43,8 +43,11 @@ const UNDECIDED = `
 `;
 
 const NOTES = `
-  please, pls, ask, bring, will, you, your, we, with, see, check in, sign in, use
-  enter, entrance, knock, buzz, press, ring the, ring bell, doorbell, rsvp, wi fi
+  please, pls, ask for, ask at, bring, will be, will send, you, your, we, with
+  check in, sign in, use
+  enter, entrance on, entrance at, entrance via, punch in
+  buzz, press, ring the, ring bell, doorbell, rsvp, register to
+  wi fi
   wlan, contact, e mail, attn, organiser, organizer, hosted by, invite, invitation
   bitte, siehe, klingel*, eingang, kontakt, voir, sonner, sonnez, demander
   preguntar, contacto, contato

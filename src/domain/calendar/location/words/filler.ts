@@ -23,7 +23,7 @@ export const LITTLE_WORD = anyOf(`${CHOICES}
 export const MEETING_WORD = anyOf(`
   meeting, meetings, meet, mtg, conference, video, audio, voice, web, internet
   digital, chat, huddle, hangout, signal, chime, line, link, links, url, join
-  click, here, there, below, above, attached, details, description, notes, info
+  see, click, here, there, below, above, attached, details, description, notes, info
   agenda, calendar, id, number, tap, mobile, cell, toll free, option, optional
   available, backup, live, in person, on site, off site, face to face, f2f, none
   null, undefined, nil, na, pending, later, various, multiple, same, usual, other
@@ -45,7 +45,7 @@ export const EVERYDAY_PLACE = anyOf(`
   canteen, cafeteria, lobby, reception, foyer, atrium, lounge, auditorium, lab
   basement, rooftop, garage, car, car park, parking, parking lot, upstairs
   downstairs, inside, outside, main, front, back, side, rear, door, gate, spot
-  entry, access, security, alarm, town, downtown, mum, mom, dad, parents, grandma
+  entry, entrance, knock, access, security, alarm, town, downtown, mum, mom, dad, parents, grandma
   maison, domicile, bureau, travail, cantine, accueil, casa, oficina, trabajo
   despacho, escritório, trabalho, ufficio, lavoro, sede, gimnasio, palestra
   zuhause, hause, daheim, büro, arbeit, kantine, küche, empfang, home office

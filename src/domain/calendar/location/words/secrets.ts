@@ -4,7 +4,7 @@ import { anyOf } from './anyOf';
 
 /** Whatever follows is secret, digits or not. */
 export const PASSWORD_LABEL = anyOf(`
-  pass code, pass word, pass phrase, passwd, pwd, pw, *passwort, *kennwort
+  pass code, pass word, pass phrase, passwd, pwd, pw, p/w, *passwort, *kennwort
   kenncode, mot de passe, mdp, code secret, contraseña, senha, palavra passe
   *wachtwoord, lösenord, passord, adgangskode, salasana, hasło, heslo, jelszó
   şifre*, parola, kata sandi, mật khẩu, пароль, סיסמה, סיסמא, كلمة المرور
@@ -14,7 +14,7 @@ export const PASSWORD_LABEL = anyOf(`
 
 /** A number that follows within a few words is secret. */
 export const CODE_LABEL = anyOf(`
-  *code, codes, *kode, *kod, kodu, *koodi, código, codice, codi, cod, clave, pin
+  *code, codes, *kode, *kod, kodu, *koodi, código, codice, codi, cód., clave, pin
   meeting id, meeting number, meeting no, conference id, conf id, webinar id
   besprechungs id, vergadering id, identifiant, key pad, lock box, key safe
   key box, buzzer, intercom, interphone, citofono, combination, confirmation
