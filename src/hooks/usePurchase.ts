@@ -2,56 +2,41 @@
 
 import { useState } from 'react';
 import { useEngine } from '../context/EngineContext';
-import type { OfferId } from '../domain/tier';
+import type { OfferId, PurchaseOutcome } from '../domain/tier';
 
-/** `unconfirmed`: the store said yes, and paid access has not followed. */
 export type Setback =
-  | 'cancelled'
-  | 'pending'
-  | 'failed'
-  | 'unconfirmed'
-  | 'nothingToRestore'
-  | 'restoreFailed';
+  Exclude<PurchaseOutcome, 'purchased'> | 'nothingToRestore' | 'restoreFailed';
 
-type Task = 'buying' | 'restoring';
+interface Progress {
+  task?: 'buying' | 'restoring';
+  setback?: Setback;
+}
 
-interface Purchase {
-  task: Task | null;
-  setback: Setback | null;
+interface Purchase extends Progress {
   buy: (id: OfferId) => void;
   restore: () => void;
 }
 
 export function usePurchase(): Purchase {
   const engine = useEngine();
-  const [task, setTask] = useState<Task | null>(null);
-  const [setback, setSetback] = useState<Setback | null>(null);
-
-  function begin(next: Task): void {
-    setTask(next);
-    setSetback(null);
-  }
-
-  function end(ifStillLocked: Setback): void {
-    setTask(null);
-    setSetback(engine.getView().isPro ? null : ifStillLocked);
-  }
+  const [progress, setProgress] = useState<Progress>({});
 
   function buy(id: OfferId): void {
-    begin('buying');
+    setProgress({ task: 'buying' });
     engine.purchase(id).then(
-      outcome => end(outcome === 'purchased' ? 'unconfirmed' : outcome),
-      () => end('failed')
+      outcome =>
+        setProgress(outcome === 'purchased' ? {} : { setback: outcome }),
+      () => setProgress({ setback: 'failed' })
     );
   }
 
   function restore(): void {
-    begin('restoring');
+    setProgress({ task: 'restoring' });
     engine.restorePurchases().then(
-      found => end(found ? 'unconfirmed' : 'nothingToRestore'),
-      () => end('restoreFailed')
+      found => setProgress(found ? {} : { setback: 'nothingToRestore' }),
+      () => setProgress({ setback: 'restoreFailed' })
     );
   }
 
-  return { task, setback, buy, restore };
+  return { ...progress, buy, restore };
 }

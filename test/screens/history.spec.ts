@@ -32,23 +32,18 @@ for (const appearance of ['light', 'dark'] as const) {
   });
 }
 
-test('filters by a destination found by search', async ({
-  preview,
-  app,
-  page,
-}) => {
+test('filters by a destination found by search', async ({ preview, app }) => {
   await openHistory(preview, FIVE_TRIPS);
   await app.getByRole('button', { name: 'Filter by destination' }).click();
-  const picker = page.getByRole('dialog');
-  await picker.getByLabel('Search destinations').fill('zoo');
-  await expect(picker.getByText('No destination matches')).toBeVisible();
-  await picker.getByLabel('Search destinations').fill(' CAFE ');
-  await preview.expectAccessible('[role=dialog]');
-  await picker.getByRole('button', { name: AWKWARD_NAME }).click();
+  await app.getByLabel('Search destinations').fill('zoo');
+  await expect(app.getByText('No destination matches')).toBeVisible();
+  await app.getByLabel('Search destinations').fill(' CAFE ');
+  await preview.expectAccessible();
+  await app.getByRole('button', { name: AWKWARD_NAME }).click();
   await expect(rowsOf(app)).toHaveText([/3 min late/]);
   await expect(app.getByText('0%', { exact: true })).toBeVisible();
 
-  await app.getByRole('button', { name: 'Show all destinations' }).click();
+  await app.getByRole('button', { name: 'Show all places' }).click();
   await expect(rowsOf(app)).toHaveCount(5);
 });
 
@@ -75,15 +70,14 @@ test('a swipe deletes a trip, and Undo puts it back', async ({
 test('a tap deletes too, and a filter ends with its last trip', async ({
   preview,
   app,
-  page,
 }) => {
   await openHistory(preview, FIVE_TRIPS, { uses24Hour: false });
   await app.getByRole('button', { name: 'Filter by destination' }).click();
-  await page.getByRole('dialog').getByText(AWKWARD_NAME).click();
+  await app.getByText(AWKWARD_NAME).click();
   await rowsOf(app).click();
   await expect(app.getByRole('dialog')).toContainText('Arrived at 6:03 PM');
   await app.getByRole('button', { name: 'Delete from history' }).click();
-  await expect(app.getByText('All destinations')).toBeVisible();
+  await expect(app.getByText('All places')).toBeVisible();
   await expect(rowsOf(app)).toHaveCount(4);
 });
 

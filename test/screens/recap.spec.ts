@@ -19,7 +19,9 @@ for (const appearance of ['light', 'dark'] as const) {
       await expect(app.getByRole('img', { name, exact: true })).toBeVisible();
     }
     await expect(
-      app.getByText('You made 3 trips, missed 1 and spent 60 min travelling.')
+      app.getByText(
+        'You spent 60 min travelling on 3 trips, and missed 1 more.'
+      )
     ).toBeVisible();
     await expect(app.getByText('Office2 trips40 min')).toBeVisible();
     await preview.expectAccessible();

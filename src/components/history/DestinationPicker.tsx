@@ -1,7 +1,8 @@
 // Every destination in the history, busiest first, under a search field.
 
-import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import type { DestinationTally } from '../../domain/history/breakdowns';
 import { formatTrips } from '../../domain/history/wording';
 import { foldText } from '../../helpers/typedText';
@@ -9,7 +10,6 @@ import { spacing } from '../../theme/theme';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
 import PlaceRow from '../ui/PlaceRow';
-import Screen from '../ui/Screen';
 import SearchField from '../ui/SearchField';
 import LongList from './LongList';
 
@@ -32,8 +32,19 @@ export default function DestinationPicker({
     );
   }, [destinations, text]);
 
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android') return;
+      const back = BackHandler.addEventListener('hardwareBackPress', () => {
+        onCancel();
+        return true;
+      });
+      return () => back.remove();
+    }, [onCancel])
+  );
+
   return (
-    <Screen body="list">
+    <>
       <View style={styles.bar}>
         <View style={styles.field}>
           <SearchField
@@ -63,7 +74,7 @@ export default function DestinationPicker({
           />
         )}
       />
-    </Screen>
+    </>
   );
 }
 

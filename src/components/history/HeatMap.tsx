@@ -62,7 +62,7 @@ export default function HeatMap({ days }: Props): ReactElement {
           </View>
         ))}
         <AppText variant="caption" color="secondary" style={styles.note}>
-          A day's mark is its worst trip, and the number counts its trips.
+          Each day shows how its worst trip went, and how many trips it had.
         </AppText>
       </View>
     </View>

@@ -117,5 +117,10 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
   },
   name: { flexShrink: 1 },
-  pills: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.s },
+  pills: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.s,
+    rowGap: spacing.xs,
+  },
 });

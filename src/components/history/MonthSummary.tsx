@@ -2,19 +2,18 @@
 
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { clip, formatMinutes } from '../../domain/format';
+import { formatMinutes } from '../../domain/format';
 import type { Recap } from '../../domain/history/recap';
 import {
   describeArrivals,
   formatTrips,
+  shortName,
   summariseMonth,
 } from '../../domain/history/wording';
 import AppText from '../ui/AppText';
 import Banner from '../ui/Banner';
 import SectionLabel from '../ui/SectionLabel';
 import SettingsRow from '../ui/SettingsRow';
-
-const MAX_NAME_SHOWN = 60;
 
 interface Props {
   recap: Recap;
@@ -38,7 +37,7 @@ export default function MonthSummary({
           {topDestinations.map(destination => (
             <SettingsRow
               key={destination.placeId}
-              label={clip(destination.name, MAX_NAME_SHOWN)}
+              label={shortName(destination.name)}
               detail={formatTrips(destination.tally.trips)}
               value={formatMinutes(destination.tally.travelMin)}
             />

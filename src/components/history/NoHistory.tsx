@@ -20,7 +20,7 @@ export default function NoHistory({ icon, message }: Props): ReactElement {
   const status = useAppView(view => view.history.status);
   const { run, busy } = useCommand();
 
-  if (status === 'loading') return <Loading label="Opening your history" />;
+  if (status === 'loading') return <Loading label="Opening your history…" />;
   if (status === 'ready') {
     return (
       <EmptyState icon={icon} title="No finished trips" message={message} />

@@ -9,6 +9,7 @@ import {
   describeDue,
   describeJourney,
   describeResult,
+  shortName,
 } from '../../domain/history/wording';
 import type { TripResult } from '../../domain/records/result';
 import { spacing } from '../../theme/theme';
@@ -34,7 +35,7 @@ function ResultRow({ result, uses24Hour, onDelete }: Props): ReactElement {
 
   function handlePress(): void {
     ask({
-      title: result.placeName,
+      title: shortName(result.placeName),
       message: describeJourney(result, uses24Hour),
       actions: [
         {

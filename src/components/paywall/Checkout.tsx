@@ -2,8 +2,7 @@
 
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PAID_TIER_NAME } from '../../helpers/paidFeatures';
-import type { Store } from '../../hooks/useOffers';
+import type { Offer } from '../../domain/tier';
 import { usePurchase } from '../../hooks/usePurchase';
 import { spacing } from '../../theme/theme';
 import Banner from '../ui/Banner';
@@ -13,40 +12,36 @@ import OfferPicker from './OfferPicker';
 import SetbackBanner from './SetbackBanner';
 
 interface Props {
-  store: Store;
+  /** Empty until the store has answered with something to sell. */
+  offers: Offer[];
+  isLoading: boolean;
+  onReload: () => void;
 }
 
-export default function Checkout({ store }: Props): ReactElement {
+export default function Checkout({
+  offers,
+  isLoading,
+  onReload,
+}: Props): ReactElement {
   const { task, setback, buy, restore } = usePurchase();
-
-  if (store.status === 'noStore') {
-    return (
-      <Banner
-        title="The store isn't available on this phone"
-        message={`${PAID_TIER_NAME} can't be bought or restored here. Everything free keeps working.`}
-      />
-    );
-  }
 
   return (
     <View style={styles.checkout}>
-      {store.status === 'loading' && <Loading label="Getting prices" />}
-      {store.status === 'failed' && (
+      {isLoading && <Loading label="Getting prices…" />}
+      {!isLoading && offers.length === 0 && (
         <Banner
           tint="amber"
           title="Prices couldn't be loaded"
-          message="The store didn't answer. Check your connection."
-          action={{ label: 'Try again', onPress: store.reload }}
+          message="Check your connection."
+          action={{ label: 'Try again', onPress: onReload }}
         />
       )}
-      {store.status === 'ready' && (
-        <OfferPicker
-          offers={store.offers}
-          busy={task === 'buying'}
-          disabled={task === 'restoring'}
-          onBuy={buy}
-        />
-      )}
+      <OfferPicker
+        offers={offers}
+        busy={task === 'buying'}
+        disabled={task === 'restoring'}
+        onBuy={buy}
+      />
       {setback && <SetbackBanner setback={setback} />}
       <Button
         label="Restore purchases"

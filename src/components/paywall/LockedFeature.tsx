@@ -16,7 +16,7 @@ export default function LockedFeature({ feature }: Props): ReactElement {
     <EmptyState
       icon={Lock}
       title={`Part of ${PAID_TIER_NAME}`}
-      message="Your trips and settings are all still here."
+      message="Your trips and settings are safe."
       action={{
         label: `See ${PAID_TIER_NAME}`,
         onPress: () => navigation.navigate('Paywall', { feature }),

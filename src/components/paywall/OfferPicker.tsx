@@ -9,7 +9,7 @@ import OptionCard from '../ui/OptionCard';
 
 const CARDS: Record<OfferId, { title: string; detail: string }> = {
   lifetime: { title: 'Lifetime', detail: 'Pay once and keep it' },
-  monthly: { title: 'Monthly', detail: 'Renews every month until you cancel' },
+  monthly: { title: 'Monthly', detail: 'Renews until you cancel' },
 };
 
 function buyLabel({ id, price }: Offer): string {
@@ -19,7 +19,7 @@ function buyLabel({ id, price }: Offer): string {
 }
 
 interface Props {
-  offers: [Offer, ...Offer[]];
+  offers: Offer[];
   busy: boolean;
   disabled: boolean;
   onBuy: (id: OfferId) => void;
@@ -30,8 +30,12 @@ export default function OfferPicker({
   busy,
   disabled,
   onBuy,
-}: Props): ReactElement {
-  const [chosen, setChosen] = useState(offers[0]);
+}: Props): ReactElement | null {
+  // Nobody should subscribe without choosing to.
+  const [chosenId, setChosenId] = useState<OfferId>('lifetime');
+  const chosen = offers.find(offer => offer.id === chosenId) ?? offers[0];
+  if (!chosen) return null;
+
   return (
     <>
       <View role="radiogroup" aria-label="How to pay" style={styles.cards}>
@@ -41,7 +45,7 @@ export default function OfferPicker({
             {...CARDS[offer.id]}
             value={offer.price}
             selected={offer.id === chosen.id}
-            onPress={() => !busy && setChosen(offer)}
+            onPress={() => !busy && setChosenId(offer.id)}
           />
         ))}
       </View>

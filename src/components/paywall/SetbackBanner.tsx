@@ -23,11 +23,6 @@ const WORDS: Record<Setback, { title: string; message: string; tint: Tint }> = {
     message: 'Check your connection and payment method, then try again.',
     tint: 'red',
   },
-  unconfirmed: {
-    title: "Your purchase couldn't be confirmed",
-    message: "Use Restore purchases in a moment. You won't pay twice.",
-    tint: 'amber',
-  },
   nothingToRestore: {
     title: 'Nothing to restore',
     message: `This store account has no current purchase of ${PAID_TIER_NAME}.`,

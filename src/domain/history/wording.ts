@@ -1,7 +1,7 @@
 // Results and tallies in words, shared by the screens and the PDF.
 
 import moment from 'moment';
-import { formatClock, formatMinutes } from '../format';
+import { clip, formatClock, formatMinutes } from '../format';
 import type { TripResult } from '../records/result';
 import { DAY } from '../time';
 import { dayOf, firstDayOf, zoneOf, type Month } from './months';
@@ -12,6 +12,8 @@ import {
   type Tally,
   type Verdict,
 } from './tally';
+
+const MAX_NAME_SHOWN = 60;
 
 export const NO_VALUE = '–';
 
@@ -29,6 +31,11 @@ export function formatDate(day: number, pattern: string): string {
 
 export function formatMonth(month: Month, pattern = 'MMMM YYYY'): string {
   return formatDate(firstDayOf(month), pattern);
+}
+
+/** For a title or label that has no limit on its lines. */
+export function shortName(placeName: string): string {
+  return clip(placeName, MAX_NAME_SHOWN);
 }
 
 export function formatTrips(count: number): string {
@@ -122,10 +129,9 @@ export function describeDay(day: number, tally: Tally): string {
   return `${formatDate(day, 'dddd D MMMM')}. ${describeTally(tally)}${worst}`;
 }
 
-/** "You made 12 trips, missed 1 and spent 4 h 10 min travelling." */
-export function summariseMonth(tally: Tally): string {
-  const made = formatTrips(tally.trips - tally.missed);
-  const missed = tally.missed > 0 ? `, missed ${tally.missed}` : '';
-  const travel = formatMinutes(tally.travelMin);
-  return `You made ${made}${missed} and spent ${travel} travelling.`;
+/** "You spent 4 h 10 min travelling on 12 trips, and missed 1 more." */
+export function summariseMonth({ trips, missed, travelMin }: Tally): string {
+  if (missed === trips) return `You missed ${formatTrips(missed)}.`;
+  const spent = `You spent ${formatMinutes(travelMin)} travelling on ${formatTrips(trips - missed)}`;
+  return missed > 0 ? `${spent}, and missed ${missed} more.` : `${spent}.`;
 }

@@ -22,8 +22,7 @@ const FORMATS: { format: ExportFormat; detail: string }[] = [
   { format: 'pdf', detail: 'To read or print, with a page for each month' },
 ];
 
-const FAILURE =
-  'The export failed. Check that the phone has free space, then try again.';
+const FAILURE = 'The export failed. Free some space and try again.';
 
 export default function ExportScreen(): ReactElement {
   const isPro = useAppView(view => view.isPro);

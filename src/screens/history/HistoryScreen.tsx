@@ -1,8 +1,9 @@
 // The on-time rate and every finished trip, for all destinations or for one.
 
-import History from 'lucide-react-native/icons/history';
+import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import { useMemo, useState, type ReactElement } from 'react';
 import DestinationFilter from '../../components/history/DestinationFilter';
+import DestinationPicker from '../../components/history/DestinationPicker';
 import HistoryLinks from '../../components/history/HistoryLinks';
 import NoHistory from '../../components/history/NoHistory';
 import RateCard from '../../components/history/RateCard';
@@ -15,6 +16,7 @@ import { useHistory } from '../../hooks/useHistory';
 export default function HistoryScreen(): ReactElement {
   const results = useHistory();
   const [placeId, setPlaceId] = useState<string | null>(null);
+  const [isPicking, setIsPicking] = useState(false);
   const destinations = useMemo(() => tallyByDestination(results), [results]);
   const chosen = destinations.find(place => place.placeId === placeId);
   // A filter ends with its destination's last trip, or a later trip would revive it.
@@ -28,6 +30,11 @@ export default function HistoryScreen(): ReactElement {
     [results, placeId]
   );
   const tally = useMemo(() => tallyOf(shown), [shown]);
+
+  function handlePick(picked: string): void {
+    setPlaceId(picked);
+    setIsPicking(false);
+  }
 
   if (results.length === 0) {
     return (
@@ -43,20 +50,28 @@ export default function HistoryScreen(): ReactElement {
 
   return (
     <Screen title="History" header="tab" body="list">
-      <ResultList
-        results={shown}
-        header={
-          <>
-            <DestinationFilter
-              destinations={destinations}
-              chosen={chosen}
-              onChange={setPlaceId}
-            />
-            <RateCard tally={tally} />
-            <HistoryLinks />
-          </>
-        }
-      />
+      {isPicking ? (
+        <DestinationPicker
+          destinations={destinations}
+          onPick={handlePick}
+          onCancel={() => setIsPicking(false)}
+        />
+      ) : (
+        <ResultList
+          results={shown}
+          header={
+            <>
+              <DestinationFilter
+                name={chosen?.name}
+                onPress={() => setIsPicking(true)}
+                onClear={() => setPlaceId(null)}
+              />
+              <RateCard tally={tally} />
+              <HistoryLinks />
+            </>
+          }
+        />
+      )}
     </Screen>
   );
 }

@@ -101,7 +101,10 @@ describe('the summary', () => {
 
   it('counts no travel for a missed trip', () => {
     expect(summariseMonth(recap.tally)).toBe(
-      'You made 5 trips, missed 1 and spent 2 h 5 min travelling.'
+      'You spent 2 h 5 min travelling on 5 trips, and missed 1 more.'
+    );
+    expect(summariseMonth(tallyOf([finished(DUE, 'missed')]))).toBe(
+      'You missed 1 trip.'
     );
   });
 });
