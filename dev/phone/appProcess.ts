@@ -23,9 +23,8 @@ export class AppProcess {
     this.#isAlive = false;
   }
 
-  #whileAlive({ kind, proceed }: Call): unknown {
-    if (kind === 'read') return proceed();
-    if (kind === 'listen') return this.#isAlive ? proceed() : () => {};
+  #whileAlive({ isRequest, proceed }: Call): unknown {
+    if (!isRequest) return this.#isAlive ? proceed() : () => {};
     if (!this.#isAlive) return never();
     return Promise.resolve(proceed()).finally(() =>
       this.#isAlive ? undefined : never()

@@ -71,7 +71,7 @@ export class Faults {
   }
 
   run(call: Call): unknown {
-    if (call.kind !== 'request') return call.proceed();
+    if (!call.isRequest) return call.proceed();
     if (this.airplaneMode && ONLINE_SERVICES.includes(call.service)) {
       return Promise.reject(new ServiceError('offline'));
     }

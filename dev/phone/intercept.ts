@@ -1,4 +1,5 @@
-// Puts a step in front of every service call, for faults and for a killed app.
+// Puts a step in front of every service call that can change or wait for
+// something, for faults and for a killed app.
 
 import type { Services } from '../../src/services/types';
 
@@ -7,17 +8,13 @@ export type ServiceName = keyof Services;
 export interface Call {
   service: ServiceName;
   method: string;
-  /** `read` and `listen` answer at once; `request` gives a promise. */
-  kind: 'read' | 'listen' | 'request';
+  /** It gives a promise. The others only start or stop listening. */
+  isRequest: boolean;
   proceed(): unknown;
 }
 
 const READS = ['now', 'zone', 'isOnScreen', 'isAvailable'];
-
-function kindOf(method: string): Call['kind'] {
-  if (READS.includes(method)) return 'read';
-  return /^(on|watch)[A-Z]/.test(method) ? 'listen' : 'request';
-}
+const LISTENS = /^(on|watch)[A-Z]/;
 
 export function never(): Promise<never> {
   return new Promise(() => {});
@@ -28,24 +25,33 @@ function interceptOne(
   source: Services,
   step: (call: Call) => unknown
 ): object {
-  // Kept, because React resubscribes when a function changes identity.
-  const methods = new Map<string, (...args: unknown[]) => unknown>();
-  return new Proxy(
+  function invoke(method: string, args: unknown[]): unknown {
+    const target = source[service];
+    return Reflect.apply(Reflect.get(target, method), target, args);
+  }
+
+  function wrap(method: string): (...args: unknown[]) => unknown {
+    if (READS.includes(method)) return (...args) => invoke(method, args);
+    const isRequest = !LISTENS.test(method);
+    return (...args) =>
+      step({
+        service,
+        method,
+        isRequest,
+        proceed: invoke.bind(null, method, args),
+      });
+  }
+
+  // Methods are kept, because React resubscribes when one changes identity.
+  return new Proxy<Record<string, unknown>>(
     {},
     {
-      get(_, method: string) {
-        const known = methods.get(method);
-        if (known) return known;
-        const value: unknown = Reflect.get(source[service], method);
+      get(methods, name: string) {
+        if (methods[name]) return methods[name];
+        const value: unknown = Reflect.get(source[service], name);
         if (typeof value !== 'function') return value;
-        const kind = kindOf(method);
-        methods.set(method, (...args) => {
-          const target = source[service];
-          const proceed = (): unknown =>
-            Reflect.apply(Reflect.get(target, method), target, args);
-          return step({ service, method, kind, proceed });
-        });
-        return methods.get(method);
+        methods[name] = wrap(name);
+        return methods[name];
       },
     }
   );

@@ -166,9 +166,9 @@ export class VirtualPhone extends Hardware {
     await this.open();
   }
 
-  #watch({ service, kind, proceed }: Call): unknown {
+  #watch({ service, isRequest, proceed }: Call): unknown {
     const answer = proceed();
-    if (kind !== 'request') return answer;
+    if (!isRequest) return answer;
     const isReal = this.#inUse[service] !== this.#standIns[service];
     if (isReal) this.#timeline.waitFor(answer);
     this.#changes.call();

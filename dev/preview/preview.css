@@ -21,7 +21,9 @@ body {
   padding: 24px 12px;
 
   > * {
-    width: min(100%, 364px);
+    box-sizing: border-box;
+    width: 366px;
+    max-width: 100%;
   }
 }
 
@@ -31,6 +33,12 @@ body {
     align-items: start;
     justify-content: center;
     gap: 16px;
+  }
+}
+
+@media (820px <= width < 1230px) {
+  .beside {
+    width: 366px;
   }
 }
 

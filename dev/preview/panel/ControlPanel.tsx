@@ -18,7 +18,7 @@ export default function ControlPanel(): ReactElement {
     <aside className="panel" aria-label="Controls">
       <header>
         <h1>Doorcue preview</h1>
-        <p>The real app on a virtual phone. Change its world here.</p>
+        <p>The real app, on a virtual phone that you control.</p>
       </header>
       <ClockControls />
       <TrafficControls />

@@ -22,7 +22,11 @@ export default function DataControls(): ReactElement {
       />
       <Action
         disabled={!phone.app || isAdding}
-        run={() => startAdding(() => phone.user.addSampleHistory(count))}
+        run={() =>
+          startAdding(() =>
+            phone.user.addSampleHistory(count, { seed: phone.now })
+          )
+        }
       >
         Add sample history
       </Action>

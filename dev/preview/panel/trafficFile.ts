@@ -1,30 +1,32 @@
 // Reads a recording of drive times, a CSV file with the columns time and
 // travelSec, and lines it up with the phone's clock.
 
-import moment from 'moment';
+import moment, { type Moment } from 'moment';
 import Papa from 'papaparse';
 import { clip } from '../../../src/domain/format';
-import { DAY, SECOND, wallClock, type Zone } from '../../../src/domain/time';
+import {
+  DAY,
+  MINUTE,
+  SECOND,
+  wallClock,
+  type Zone,
+} from '../../../src/domain/time';
 import type { TrafficSeries } from '../../phone/world/traffic';
 
 const TIMES_OF_DAY = ['H:mm', 'H:mm:ss', 'h:mm A', 'h:mm:ss A'];
 const MAX_TRAVEL_SEC = DAY / SECOND;
 
-/** The wall-clock time as written, whatever zone it was recorded in. */
-function readTime(cell: string): number {
-  if (!cell.includes(':')) return NaN;
+function readTime(cell: string): Moment {
+  if (!cell.includes(':')) return moment.invalid();
   const dated = moment.parseZone(cell, moment.ISO_8601, true);
   return dated.isValid()
-    ? dated.utc(true).valueOf()
-    : moment.utc(cell.replace(/^0(?=\d)/, ''), TIMES_OF_DAY, true).valueOf() %
-        DAY;
+    ? dated
+    : moment.utc(cell.replace(/^0(?=\d)/, ''), TIMES_OF_DAY, true);
 }
 
 /** Three digits after a point or comma could be thousands, so they are refused. */
 function readSeconds(cell: string): number {
-  const isClear =
-    /^\d+([.,]\d+)?$/.test(cell) && !/^\d\d?[.,]\d{3}$/.test(cell);
-  return isClear ? Number(cell.replace(',', '.')) : NaN;
+  return /^\d\d?[.,]\d{3}$/.test(cell) ? NaN : Number(cell.replace(',', '.'));
 }
 
 function columnOf(row: string[] | undefined, name: string): number {
@@ -33,7 +35,7 @@ function columnOf(row: string[] | undefined, name: string): number {
   );
 }
 
-/** Its times are wall-clock readings. Throws a message that names the line. */
+/** Times are on the first reading's wall clock. An error names its line. */
 export function readTrafficFile(text: string): TrafficSeries {
   const lines = text.split(/\r\n?|\n/);
   const headerIndex = lines.findIndex(line => /travel[\s_]?sec/i.test(line));
@@ -41,7 +43,7 @@ export function readTrafficFile(text: string): TrafficSeries {
     lines.slice(headerIndex).join('\n'),
     {
       delimiter: /[;\t|]/.exec(lines[headerIndex] ?? '')?.[0] ?? ',',
-      transform: cell => cell.trim(),
+      transform: cell => cell.normalize('NFKC').trim(),
     }
   ).data;
   const timeColumn = columnOf(header, 'time');
@@ -53,16 +55,17 @@ export function readTrafficFile(text: string): TrafficSeries {
   }
 
   const series: TrafficSeries = [];
+  let offsetMin: number | undefined;
   rows.forEach((row, index) => {
     if (row.join('') === '') return;
     const refusal = (column: number, advice: string): Error =>
       new Error(
         `Line ${headerIndex + index + 2}: “${clip(row[column] ?? '', 40)}” ${advice}`
       );
-    const at = readTime(row[timeColumn] ?? '');
+    const time = readTime(row[timeColumn] ?? '');
     const travelSec = readSeconds(row[travelColumn] ?? '');
     const width = header?.length ?? 0;
-    if (Number.isNaN(at)) {
+    if (!time.isValid()) {
       throw refusal(
         timeColumn,
         'is not a time like 08:05 or 2027-04-12 08:05.'
@@ -75,7 +78,8 @@ export function readTrafficFile(text: string): TrafficSeries {
       );
     }
     if (row[width]) throw refusal(width, 'lies beyond the last column.');
-    series.push([at, travelSec]);
+    offsetMin ??= time.utcOffset();
+    series.push([time.valueOf() + offsetMin * MINUTE, travelSec]);
   });
   if (series.length === 0) {
     throw new Error(`Line ${headerIndex + 2}: there are no readings.`);

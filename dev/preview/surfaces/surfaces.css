@@ -43,8 +43,8 @@
 }
 
 .lock-face {
-  display: grid;
-  grid-template-columns: auto minmax(0, max-content);
+  display: flex;
+  flex-wrap: wrap;
   gap: 0 14px;
   align-items: center;
   justify-content: center;
@@ -52,8 +52,13 @@
 
   > b,
   > time {
-    grid-column: span 2;
+    width: 100%;
     text-align: center;
+  }
+
+  .rectangular {
+    flex: none;
+    max-width: 160px;
   }
 
   b {
