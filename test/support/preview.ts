@@ -109,7 +109,7 @@ export class Preview {
 }
 
 export const test = base.extend<{ preview: Preview; app: Locator }>({
-  page: async ({ page, baseURL = '' }, provide) => {
+  page: async ({ page, baseURL }, provide) => {
     const faults: string[] = [];
     page.on('pageerror', error => faults.push(error.stack ?? error.message));
     page.on('console', message => {
@@ -117,7 +117,7 @@ export const test = base.extend<{ preview: Preview; app: Locator }>({
     });
     page.on('request', request => {
       const url = request.url();
-      if (url.startsWith('http') && !url.startsWith(baseURL)) {
+      if (url.startsWith('http') && !url.startsWith(baseURL!)) {
         faults.push(`A request left the preview for ${new URL(url).host}.`);
       }
     });
