@@ -113,6 +113,8 @@ test.each([
   'Steenbergsestraat 8, Bergen op Zoom',
   '68 Meeting Street, Providence',
   '7 Pin Oak Drive',
+  'In der Au 3, 61440 Oberursel',
+  'Q7 24, 68161 Mannheim',
   'Seestraße 4, 5700 Zell am See',
   'Cape Cod MA 02601',
   '3 High St, Stow on the Wold GL54 1AB',

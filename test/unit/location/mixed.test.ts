@@ -4,6 +4,7 @@
 import { read } from './read';
 
 test.each([
+  ['Griffith Observatory; Microsoft Teams Meeting', 'Griffith Observatory'],
   [
     '1600 Amphitheatre Pkwy\\, Mountain View\\, CA',
     '1600 Amphitheatre Pkwy, Mountain View, CA',
@@ -248,7 +249,7 @@ test.each([
     '200 Larkin St\nhttps://teams.microsoft.com/l/x\nPhone Conference ID: 482 913 706#',
     '200 Larkin St',
   ],
-  ['Dr Lee (415) 555-0122, 450 Sutter St', 'Dr Lee, 450 Sutter St'],
+  ['Dr Lee (415) 555-0122, 450 Sutter St', '450 Sutter St'],
   ['415-555-0122 450 Sutter St, San Francisco', '450 Sutter St, San Francisco'],
   ['Gran Vía 28, Madrid (+34 910 00 00 00)', 'Gran Vía 28, Madrid'],
   [

@@ -5,6 +5,9 @@ import { read } from './read';
 
 test.each([
   'Zoom',
+  'None specified',
+  'Video visit (MyChart)',
+  'Dr. Smith will phone',
   'zoom call',
   'Teams',
   'Skype for Business',

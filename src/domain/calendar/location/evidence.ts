@@ -80,7 +80,8 @@ export function hasPostcode(text: string): boolean {
 }
 
 export function evidenceIn(text: string): Evidence {
-  const folded = fold(text);
+  // At the start, "Dr" is a doctor and not a drive.
+  const folded = fold(text).replace(/^dr\.? /, '');
   if (DETAIL.test(folded) || /^[A-Z]{2}$/.test(text)) {
     return 'detail';
   }

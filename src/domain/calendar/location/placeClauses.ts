@@ -1,7 +1,7 @@
 // Picks, within one entry of a location field, the clauses that make up a place.
 
 import type { Clause } from './clauses';
-import { hasPostcode, isAddress } from './evidence';
+import { hasPostcode } from './evidence';
 import { fold, startsInLowerCase } from './folding';
 
 const MAX_WORDS_IN_NAME = 8;
@@ -99,8 +99,17 @@ function keepsVenue(clause: Clause, { previous, kept }: Setting): boolean {
   }
   return !(
     (previous?.kind === 'room' && followsColon(clause)) ||
-    kept.some(({ kind }) => isAddress(kind)) ||
+    kept.some(({ kind }) => kind === 'street' || kind === 'postcode') ||
     isLowerCase(clause)
+  );
+}
+
+// What follows shows that these are names: "Mobile, AL", "In der Au 3, 61440 …".
+function keepsPlainWords({ text }: Clause, { next }: Setting): boolean {
+  return (
+    next?.gap === ', ' &&
+    (STATE.test(next.text) ||
+      (next.kind === 'postcode' && / \d{1,3}$/.test(text)))
   );
 }
 
@@ -128,8 +137,7 @@ function keeps(clause: Clause, setting: Setting): boolean {
     case 'detail':
       return keepsDetail(clause, setting);
     case 'nothing':
-      // "Mobile, AL"
-      return setting.next?.gap === ', ' && STATE.test(setting.next.text);
+      return keepsPlainWords(clause, setting);
     case 'room':
     case 'cut':
       return false;

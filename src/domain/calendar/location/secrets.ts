@@ -2,7 +2,7 @@
 // a label announces.
 
 import { NUMBERED_STREET, WORD } from './evidence';
-import { CUT, cut } from './folding';
+import { cut } from './folding';
 import { BEFORE_PUNCTUATION, UNLESS_ADDRESS_FOLLOWS } from './links';
 import { WIDE_JOIN } from './phoneNumbers';
 import { WORD_END, WORD_START } from './words/anyOf';

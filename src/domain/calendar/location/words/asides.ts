@@ -56,6 +56,6 @@ const NOTES = `
 // Many languages write these as one word: "Teamsmöte", "videollamada".
 const MEDIUM = 'zoom|teams|skype|webex|online|video|visio|web|tele|telefon';
 const SESSION =
-  'meeting|call|chat|link|[ck]onf[a-z]*|termin|besprechung|vergadering|bellen|m[oø][td]e|llamada|chamada|chiamata';
+  'meeting|visit|consult[a-z]*|call|chat|link|[ck]onf[a-z]*|termin|besprechung|vergadering|bellen|m[oø][td]e|llamada|chamada|chiamata';
 
 export const ASIDE = `(?:\\b(?:${MEDIUM})[ -]?(?:${SESSION})\\b|${anyOf(SERVICES + REMOTE + UNDECIDED + NOTES)})`;

@@ -26,6 +26,7 @@ export const MEETING_WORD = anyOf(`
   see, click, here, there, below, above, attached, details, description, notes, info
   agenda, calendar, id, number, tap, mobile, cell, toll free, option, optional
   available, backup, live, in person, on site, off site, face to face, f2f, none
+  specified, given, provided, required, needed
   null, undefined, nil, na, pending, later, various, multiple, same, usual, other
   all day, busy, private, personal, team, weekly, daily, sync, stand up, catch up
   review, interview, event, session, class, appointment, breakfast, brunch, lunch

@@ -33,6 +33,8 @@ export const INSTITUTION = anyOf(`
   surgery, practice, dental, medical, university, college, school, academy
   institute, campus, *center, centre, church, chapel, cathedral, mosque, temple
   synagogue, *theater, theatre, cinema, club, stadium, arena, airport, embassy
+  observatory, planetarium, conservatory, arboretum, coliseum, amphitheater
+  amphitheatre, playhouse, racecourse, infirmary, hospice, cemetery, consulate
   courthouse, bank, inc, ltd, llc, llp, gmbh, musée, bibliothèque, hôpital
   clinique, université, école, lycée, église, mairie, aéroport, museo, museu
   biblioteca, clínica, universidad*, università, colegio, escuela, escola, scuola
