@@ -4,7 +4,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { XMLParser } from 'fast-xml-parser';
 import * as z from 'zod';
-import { MARK_CANVAS, type Mark } from '../../src/assets/types';
+import { MARK_CANVAS, type Mark, type MarkShape } from '../../src/assets/types';
 import { PALETTES } from '../../src/theme/palettes';
 
 const SOURCES = 'src/assets/marks';
@@ -15,7 +15,9 @@ const { ink, highlight } = PALETTES[0];
 // keep only the silhouette, so a gap has to be a real hole.
 const roleSchema = z
   .enum([ink, highlight])
-  .transform(colour => (colour === ink ? 'ink' : 'highlight'));
+  .transform((colour): MarkShape['role'] =>
+    colour === ink ? 'ink' : 'highlight'
+  );
 
 const filledSchema = z
   .strictObject({ d: z.string(), fill: roleSchema })

@@ -65,7 +65,7 @@ export const PALETTES: readonly [Palette, ...Palette[]] = [
   },
   {
     name: 'Graphite',
-    ground: '#232428',
+    ground: '#33353B',
     ink: '#FFFFFF',
     highlight: '#64B0FF',
     action: { light: '#3F424A', dark: '#D5D7DD' },

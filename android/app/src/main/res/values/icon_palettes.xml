@@ -22,7 +22,7 @@
     <color name="icon_ground_6">#047A8A</color>
     <color name="icon_ink_6">#FFFFFF</color>
     <color name="icon_highlight_6">#D4F57A</color>
-    <color name="icon_ground_7">#232428</color>
+    <color name="icon_ground_7">#33353B</color>
     <color name="icon_ink_7">#FFFFFF</color>
     <color name="icon_highlight_7">#64B0FF</color>
 </resources>
