@@ -8,7 +8,7 @@ import {
 } from '../domain/format';
 import type { Template } from '../domain/records/template';
 import { instantAt, localDay, type Zone } from '../domain/time';
-import type { TripView } from '../domain/view';
+import type { Origin, TripView } from '../domain/view';
 import type { Tint } from '../theme/theme';
 import { FAILURE_WORDS, staleLabel } from './freshness';
 import { MONDAY_FIRST } from './week';
@@ -80,12 +80,17 @@ export function describeLeaving(
   now: number,
   zone: Zone
 ): { label: string; time: string | null } {
-  if (leaveAt === null || addressIssue) return { label: 'Leave', time: null };
+  if (leaveAt === null || addressIssue)
+    return { label: 'Leave at', time: null };
   const isEve = localDay(leaveAt, zone) !== localDay(arriveBy, zone);
   return {
-    label: isEve ? `Leave · ${formatDay(leaveAt, now, zone)}` : 'Leave',
+    label: isEve ? `Leave · ${formatDay(leaveAt, now, zone)}` : 'Leave at',
     time: formatClock(leaveAt, zone),
   };
+}
+
+export function describeStart({ kind, name }: Origin): string {
+  return `From ${kind === 'phone' ? name.toLowerCase() : name}`;
 }
 
 /** "Arrive by 08:45 · 20 min drive". */

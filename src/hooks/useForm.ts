@@ -21,14 +21,14 @@ export interface Form<Values> {
 
 export function useForm<Values extends object>(
   schema: z.ZodType<Values>,
-  saved: Values | (() => Values)
+  initial: Values,
+  { isNew = false } = {}
 ): Form<Values> {
   const showToast = useToast();
   const { run, busy } = useCommand();
-  const [initial] = useState(saved);
   const [values, setValues] = useState(initial);
   const [hasTried, setHasTried] = useState(false);
-  const close = useDiscardGuard(!isEqual(values, initial));
+  const close = useDiscardGuard(isNew || !isEqual(values, initial));
   const checked = schema.safeParse(values);
   const issues = (hasTried && checked.error?.issues) || [];
 

@@ -89,7 +89,8 @@ export function useQueueActions(
       ask({
         title: name,
         message: `Arrive by ${due}`,
-        actions: [...changes, { ...removal, variant: 'danger' }],
+        // On top, so that a double tap cannot land on the question's answer.
+        actions: [{ ...removal, variant: 'danger' }, ...changes],
       }),
   };
 }

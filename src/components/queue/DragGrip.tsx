@@ -1,7 +1,7 @@
 // The grip that drags a trip to another place in its day. Screen readers pass
 // over it, and use the row's actions.
 
-import GripHorizontal from 'lucide-react-native/icons/grip-horizontal';
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { useCallback, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -68,7 +68,7 @@ export default function DragGrip({ dayIds, index }: Props): ReactElement {
   return (
     <GestureDetector gesture={pan}>
       <View aria-hidden collapsable={false} style={styles.grip}>
-        <Icon icon={GripHorizontal} />
+        <Icon icon={GripVertical} />
       </View>
     </GestureDetector>
   );

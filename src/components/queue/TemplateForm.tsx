@@ -1,28 +1,24 @@
 // Changes, pauses or deletes one repeating trip.
 
-import Car from 'lucide-react-native/icons/car';
-import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type * as z from 'zod';
 import { useDialog } from '../../context/DialogContext';
 import { useAppView, useEngine } from '../../context/EngineContext';
-import { usePaidFeature } from '../../context/PaidFeatureContext';
-import { useNativeViews } from '../../context/ServicesContext';
+import { useNativeViews, useServices } from '../../context/ServicesContext';
 import type { Destination } from '../../domain/draft';
-import { isSamePlace } from '../../domain/places';
+import { createPlace, isSamePlace } from '../../domain/places';
 import { MAX_BUFFER_MIN } from '../../domain/records/fields';
 import { placeFormSchema } from '../../domain/records/place';
 import { templateSchema } from '../../domain/records/template';
 import type { TemplateView } from '../../domain/view';
-import { newPlaceForm } from '../../helpers/placeForms';
 import { useForm } from '../../hooks/useForm';
-import SpotField from '../places/SpotField';
+import SettingsGroup from '../settings/SettingsGroup';
+import ChosenPlace from '../trip/ChosenPlace';
+import ModePicker from '../trip/ModePicker';
 import Button from '../ui/Button';
 import MinutesStepper from '../ui/MinutesStepper';
 import Screen from '../ui/Screen';
-import SectionLabel from '../ui/SectionLabel';
-import SegmentedControl from '../ui/SegmentedControl';
 import SettingsRow from '../ui/SettingsRow';
 import WeekdayPicker from '../ui/WeekdayPicker';
 
@@ -37,10 +33,9 @@ interface Props {
 
 export default function TemplateForm({ template }: Props): ReactElement {
   const engine = useEngine();
+  const { clock } = useServices();
   const ask = useDialog();
-  const gate = usePaidFeature();
   const { WhenField } = useNativeViews();
-  const isPro = useAppView(view => view.isPro);
   const places = useAppView(view => view.places);
   const globalBufferMin = useAppView(view => view.settings.defaultBufferMin);
   const { values, errors, busy, change, submit, finish } = useForm<Values>(
@@ -53,7 +48,7 @@ export default function TemplateForm({ template }: Props): ReactElement {
       place:
         places.find(({ id }) => id === picked.placeId) ??
         places.find(place => isSamePlace(place, picked)) ??
-        newPlaceForm(engine.newId(), picked),
+        createPlace(engine.newId(), picked, clock.now()),
     });
   }
 
@@ -83,12 +78,11 @@ export default function TemplateForm({ template }: Props): ReactElement {
       title="Repeating trip"
       footer={<Button label="Save" busy={busy} onPress={() => submit(save)} />}
     >
-      <View>
-        <SpotField
+      <SettingsGroup label="To">
+        <ChosenPlace
           label="Destination"
           name={values.place.name}
           address={values.place.address}
-          showSaved
           onPick={handlePick}
         />
         {values.origin && (
@@ -102,28 +96,15 @@ export default function TemplateForm({ template }: Props): ReactElement {
             onChange={arriveTime => change({ arriveTime })}
           />
         </SettingsRow>
-      </View>
-      <View>
-        <SectionLabel>Repeat on</SectionLabel>
+      </SettingsGroup>
+      <SettingsGroup label="Days">
         <WeekdayPicker
           value={values.weekdays}
           error={errors.weekdays}
           onChange={weekdays => change({ weekdays })}
         />
-      </View>
-      <SegmentedControl
-        label="Travel by"
-        options={[
-          { value: 'drive', label: 'Drive', icon: Car },
-          { value: 'walk', label: 'Walk', icon: Footprints, locked: !isPro },
-        ]}
-        value={values.mode}
-        onChange={mode =>
-          mode === 'walk'
-            ? gate('walking', () => change({ mode }))
-            : change({ mode })
-        }
-      />
+      </SettingsGroup>
+      <ModePicker value={values.mode} onChange={mode => change({ mode })} />
       <View>
         <MinutesStepper
           label="Buffer"

@@ -2,8 +2,8 @@
 
 import { useNavigation } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { useAppView } from '../../context/EngineContext';
 import { formatMoment } from '../../helpers/freshness';
 import type { TripRow } from '../../helpers/queueRows';
@@ -19,6 +19,8 @@ import DragGrip from './DragGrip';
 import TripBadges from './TripBadges';
 import TripSummary from './TripSummary';
 
+const TAP_SLOP = 10;
+
 interface Props {
   row: TripRow;
 }
@@ -33,6 +35,13 @@ export default function TripCard({ row }: Props): ReactElement {
     formatMoment(trip.arriveBy, now, zone)
   );
   const actions = [...changes, removal];
+  const touchedAtX = useRef(0);
+
+  function handlePress({ nativeEvent }: GestureResponderEvent): void {
+    // The card follows a swipe, so the finger never leaves it.
+    if (Math.abs(nativeEvent.pageX - touchedAtX.current) > TAP_SLOP) return;
+    navigation.navigate('MapConfirmation', { tripId: trip.id });
+  }
 
   return (
     <>
@@ -52,9 +61,10 @@ export default function TripCard({ row }: Props): ReactElement {
                   .find(({ label }) => label === nativeEvent.actionName)
                   ?.onPress()
               }
-              onPress={() =>
-                navigation.navigate('MapConfirmation', { tripId: trip.id })
-              }
+              onPressIn={({ nativeEvent }) => {
+                touchedAtX.current = nativeEvent.pageX;
+              }}
+              onPress={handlePress}
             >
               <TripSummary trip={trip} now={now} zone={zone} />
               <TripBadges trip={trip} now={now} zone={zone} />

@@ -5,7 +5,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { NO_VALUE } from '../../domain/history/wording';
 import type { Zone } from '../../domain/time';
 import type { TripView } from '../../domain/view';
-import { describeArrival, describeLeaving } from '../../helpers/queueWords';
+import {
+  describeArrival,
+  describeLeaving,
+  describeStart,
+} from '../../helpers/queueWords';
 import { spacing } from '../../theme/theme';
 import AppText from '../ui/AppText';
 
@@ -24,7 +28,7 @@ export default function TripSummary({ trip, now, zone }: Props): ReactElement {
   const title = trip.event?.title || trip.name;
 
   return (
-    <View style={styles.summary}>
+    <View>
       <View style={styles.headline}>
         <View style={[styles.names, { flexBasis: NAME_WIDTH * fontScale }]}>
           <AppText variant="strong" numberOfLines={2}>
@@ -37,7 +41,7 @@ export default function TripSummary({ trip, now, zone }: Props): ReactElement {
           )}
           {trip.startsFrom && (
             <AppText variant="caption" color="secondary" numberOfLines={2}>
-              From {trip.startsFrom.name}
+              {describeStart(trip.startsFrom)}
             </AppText>
           )}
         </View>
@@ -58,15 +62,8 @@ export default function TripSummary({ trip, now, zone }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: spacing.xs },
   headline: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.s },
-  names: { flexGrow: 1, flexShrink: 1, gap: 2, paddingTop: 2 },
-  // Read as "Leave 08:20", and drawn with the time on top.
-  leaving: {
-    flexDirection: 'column-reverse',
-    alignSelf: 'flex-start',
-    alignItems: 'flex-end',
-    maxWidth: '100%',
-  },
+  names: { flexGrow: 1, flexShrink: 1, gap: spacing.xs, paddingVertical: 2 },
+  leaving: { maxWidth: '100%', paddingTop: spacing.xs },
   time: { fontVariant: ['tabular-nums'] },
 });

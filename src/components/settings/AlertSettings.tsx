@@ -1,11 +1,13 @@
 // How alerts behave: calm mode, quiet hours, and a way to hear one now.
 
+import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactElement } from 'react';
 import { useDialog } from '../../context/DialogContext';
 import { useAppView, useEngine } from '../../context/EngineContext';
 import { useToast } from '../../context/ToastContext';
 import { useCommand } from '../../hooks/useCommand';
 import { useSettings } from '../../hooks/useSettings';
+import Icon from '../ui/Icon';
 import SettingsRow from '../ui/SettingsRow';
 import PaidRow from './PaidRow';
 import QuietHours from './QuietHours';
@@ -62,8 +64,11 @@ export default function AlertSettings(): ReactElement {
         detail={
           canNotify ? 'Hear how leave-now sounds.' : 'Notifications are off.'
         }
+        chevron={false}
         onPress={canNotify ? handleTest : offerFix}
-      />
+      >
+        <Icon icon={BellRing} color="action" />
+      </SettingsRow>
     </SettingsGroup>
   );
 }

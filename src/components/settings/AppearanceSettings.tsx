@@ -31,7 +31,7 @@ export default function AppearanceSettings(): ReactElement {
       </View>
       <SettingsRow
         label="App icon"
-        detail="And the app's colour"
+        detail="Also sets the app's colour."
         onPress={() => navigation.navigate('AppIcon')}
       >
         <AppMark

@@ -1,12 +1,14 @@
 // Whether the paid tier is unlocked, with the ways to buy and to restore it.
 
 import { useNavigation } from '@react-navigation/native';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 import { useAppView, useEngine } from '../../context/EngineContext';
 import { useToast } from '../../context/ToastContext';
 import { PAID_TIER_NAME } from '../../helpers/paidFeatures';
 import { useCommand } from '../../hooks/useCommand';
 import Badge from '../ui/Badge';
+import Icon from '../ui/Icon';
 import SettingsRow from '../ui/SettingsRow';
 import SettingsGroup from './SettingsGroup';
 
@@ -27,16 +29,12 @@ export default function ProSettings(): ReactElement {
   const isPro = useAppView(view => view.isPro);
   const proSource = useAppView(view => view.proSource);
 
-  function handleRestore(): void {
-    run(
-      () => engine.restorePurchases(),
-      isFound =>
-        showToast({
-          message: isFound
-            ? `${PAID_TIER_NAME} is restored.`
-            : 'The store has no purchase for this account.',
-        })
-    );
+  async function restore(): Promise<string> {
+    const hasStore = (await engine.loadOffers()) !== null;
+    if (!hasStore) return 'The store is unavailable on this phone.';
+    return (await engine.restorePurchases())
+      ? `${PAID_TIER_NAME} is restored.`
+      : 'The store has no purchase for this account.';
   }
 
   return (
@@ -55,8 +53,11 @@ export default function ProSettings(): ReactElement {
       <SettingsRow
         label="Restore purchases"
         disabledReason={busy ? 'Asking the store…' : undefined}
-        onPress={handleRestore}
-      />
+        chevron={false}
+        onPress={() => run(restore, message => showToast({ message }))}
+      >
+        <Icon icon={RotateCcw} color="action" />
+      </SettingsRow>
     </SettingsGroup>
   );
 }

@@ -7,7 +7,6 @@ import { useSettings } from '../../hooks/useSettings';
 import SettingsRow from '../ui/SettingsRow';
 import PaidRow from './PaidRow';
 
-const OVERNIGHT = { quietStart: '22:00', quietEnd: '07:00' };
 const OFF = { quietStart: null, quietEnd: null };
 
 export default function QuietHours(): ReactElement {
@@ -15,6 +14,11 @@ export default function QuietHours(): ReactElement {
   const isPro = useAppView(view => view.isPro);
   const [{ quietStart, quietEnd }, changeSettings] = useSettings();
   const isOn = isPro && quietStart !== null && quietEnd !== null;
+  // Hours that were chosen before paid access lapsed come back with it.
+  const hours = {
+    quietStart: quietStart ?? '22:00',
+    quietEnd: quietEnd ?? '07:00',
+  };
 
   return (
     <>
@@ -23,7 +27,7 @@ export default function QuietHours(): ReactElement {
         detail="Mutes reminders. The leave-now alert always sounds."
         toggle={{
           value: isOn,
-          onChange: value => changeSettings(value ? OVERNIGHT : OFF),
+          onChange: value => changeSettings(value ? hours : OFF),
         }}
       />
       {isOn && (

@@ -4,7 +4,8 @@ import { useNavigation } from '@react-navigation/native';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, type ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet, View, type ListRenderItemInfo } from 'react-native';
+import LongList from '../../components/history/LongList';
 import QueueCell from '../../components/queue/QueueCell';
 import TemplateRow from '../../components/queue/TemplateRow';
 import TripCard from '../../components/queue/TripCard';
@@ -18,10 +19,17 @@ import { queueRows, type QueueRow } from '../../helpers/queueRows';
 import { useNow } from '../../hooks/useNow';
 import { spacing } from '../../theme/theme';
 
-function renderRow({ item }: { item: QueueRow }): ReactElement {
+function renderRow({
+  item,
+  index,
+}: ListRenderItemInfo<QueueRow>): ReactElement {
   switch (item.kind) {
     case 'label':
-      return <SectionLabel>{item.text}</SectionLabel>;
+      return (
+        <View style={index > 0 && styles.laterLabel}>
+          <SectionLabel>{item.text}</SectionLabel>
+        </View>
+      );
     case 'trip':
       return <TripCard row={item} />;
     case 'template':
@@ -40,48 +48,42 @@ export default function QueueScreen(): ReactElement {
     [queue, templates, now, zone]
   );
   const handleAdd = (): void => navigation.navigate('TripEditor');
+  const noTrips = (
+    <EmptyState
+      icon={ListOrdered}
+      title="No upcoming trips"
+      message="Line up your day here. Each trip starts where the one before it ends."
+      action={{ label: 'Plan a trip', onPress: handleAdd }}
+    />
+  );
 
   return (
     <Screen
       title="Queue"
       header="tab"
-      body="list"
+      body={rows.length > 0 ? 'list' : 'scroll'}
       headerAction={
         <IconButton icon={Plus} label="Add trip" filled onPress={handleAdd} />
       }
     >
-      <QueueDragProvider>
-        <FlatList
-          data={rows}
-          renderItem={renderRow}
-          CellRendererComponent={QueueCell}
-          initialNumToRender={7}
-          windowSize={5}
-          // Android would detach a dragged row by its place, not where it is drawn.
-          removeClippedSubviews={false}
-          contentContainerStyle={styles.list}
-          ListHeaderComponentStyle={styles.empty}
-          ListHeaderComponent={
-            queue.length === 0 ? (
-              <EmptyState
-                icon={ListOrdered}
-                title="No upcoming trips"
-                message="Line up your day here. Each trip starts where the one before it ends."
-                action={{ label: 'Plan a trip', onPress: handleAdd }}
-              />
-            ) : null
-          }
-        />
-      </QueueDragProvider>
+      {rows.length === 0 ? (
+        noTrips
+      ) : (
+        <QueueDragProvider>
+          <LongList
+            data={rows}
+            renderItem={renderRow}
+            CellRendererComponent={QueueCell}
+            // Android would detach a dragged row by its place, not where it is drawn.
+            removeClippedSubviews={false}
+            ListHeaderComponent={queue.length === 0 ? noTrips : null}
+          />
+        </QueueDragProvider>
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  list: {
-    flexGrow: 1,
-    paddingHorizontal: spacing.gutter,
-    paddingBottom: spacing.xl,
-  },
-  empty: { flexGrow: 1 },
+  laterLabel: { paddingTop: spacing.l },
 });

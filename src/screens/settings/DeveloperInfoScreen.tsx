@@ -2,6 +2,7 @@
 // and flags, kept live.
 
 import { useCallback, type ReactElement } from 'react';
+import LockedFeature from '../../components/paywall/LockedFeature';
 import FactList from '../../components/settings/FactList';
 import Banner from '../../components/ui/Banner';
 import Loading from '../../components/ui/Loading';
@@ -23,6 +24,14 @@ export default function DeveloperInfoScreen(): ReactElement {
   const [phone, retry] = useLoaded(
     useCallback(() => device.describe(), [device])
   );
+
+  if (!view.isPro) {
+    return (
+      <Screen title={PAID_FEATURE_NAMES.developerInfo}>
+        <LockedFeature feature="developerInfo" />
+      </Screen>
+    );
+  }
 
   return (
     <Screen title={PAID_FEATURE_NAMES.developerInfo}>
