@@ -90,6 +90,7 @@ describe('the search text', () => {
   it.each([
     ['line breaks', ' 2 Mill Lane\r\n\tExton\0 ', '2 Mill Lane Exton'],
     ['half an emoji', 'Home \ud83c', 'Home'],
+    ['the other half of one', 'Home\udfe0 🏠\udfe0', 'Home 🏠'],
     ['100 KB', 'x'.repeat(100_000), 'x'.repeat(200)],
     ['an emoji across the cut', `${'x'.repeat(199)}🏠`, 'x'.repeat(199)],
   ])('is tidied when it holds %s', async (_what, text, sent) => {
