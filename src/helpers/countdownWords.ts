@@ -90,15 +90,19 @@ export function etaMessage(
   zone: Zone
 ): string {
   const at = (instant: number): string => formatMoment(instant, now, zone);
-  if (!estimate || leaveAt === null) {
-    return `I plan to be at ${name} by ${at(arriveBy)}.`;
-  }
+  const setsOffAt = departedAt ?? Math.max(leaveAt ?? now, now);
+  const arrival = estimate && setsOffAt + estimate.travelSec * SECOND;
+  // A drive that has overrun its estimate has no arrival time to promise.
+  const eta =
+    arrival !== null &&
+    arrival >= now &&
+    `should reach ${name} at about ${at(arrival)}`;
 
-  const setsOffAt = departedAt ?? Math.max(leaveAt, now);
-  const arrival = Math.max(now, setsOffAt + estimate.travelSec * SECOND);
-  const eta = `should reach ${name} at about ${at(arrival)}`;
-  if (departedAt !== null) return `I'm on my way and ${eta}.`;
-  return leaveAt > now
-    ? `I'm leaving at ${formatClock(leaveAt, zone)} and ${eta}.`
+  if (departedAt !== null) {
+    return eta ? `I'm on my way and ${eta}.` : `I'm on my way to ${name}.`;
+  }
+  if (!eta) return `I plan to be at ${name} by ${at(arriveBy)}.`;
+  return setsOffAt > now
+    ? `I'm leaving at ${formatClock(setsOffAt, zone)} and ${eta}.`
     : `I'm leaving now and ${eta}.`;
 }

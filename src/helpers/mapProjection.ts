@@ -50,23 +50,43 @@ export function fitInto(
 }
 
 const SAMPLES = 40;
+const LABEL = { width: 60, height: 26 };
 
 function sampled(path: Pixel[]): Pixel[] {
   const stride = Math.ceil(path.length / SAMPLES);
   return path.filter((_, index) => index % stride === 0);
 }
 
-/** The place for a path's label: where it is clearest of the others. */
-export function mostDistinctPoint(path: Pixel[], others: Pixel[][]): Pixel {
-  const taken = others.flatMap(sampled);
-  return sampled(path)
-    .map(pixel => ({
-      pixel,
-      room: Math.min(
+function overlap(a: Pixel, b: Pixel): boolean {
+  return (
+    Math.abs(a.x - b.x) < LABEL.width && Math.abs(a.y - b.y) < LABEL.height
+  );
+}
+
+/** Where each path's label goes: clear of the markers, other paths and labels. */
+export function placeLabels(
+  paths: Pixel[][],
+  markers: Pixel[]
+): (Pixel | undefined)[] {
+  const labels: (Pixel | undefined)[] = [];
+  for (const path of paths) {
+    const taken = [
+      ...markers,
+      ...paths.filter(other => other !== path).flatMap(sampled),
+    ];
+    const roomAt = (pixel: Pixel): number =>
+      Math.min(
         ...taken.map(({ x, y }) => Math.hypot(x - pixel.x, y - pixel.y))
-      ),
-    }))
-    .reduce((best, next) => (next.room > best.room ? next : best)).pixel;
+      );
+    const [clearest] = sampled(path)
+      .filter(
+        pixel =>
+          ![...markers, ...labels].some(label => label && overlap(label, pixel))
+      )
+      .sort((a, b) => roomAt(b) - roomAt(a));
+    labels.push(clearest);
+  }
+  return labels;
 }
 
 /** The routes that have a line, with the chosen one last, to lie over the rest. */

@@ -2,11 +2,11 @@
 
 import { foldText as foldCase } from '../domain/foldText';
 
-/** For matching only: ignores accents as well as case and spacing. */
+/** For matching only: ignores case, spacing, accents and apostrophes. */
 export function foldText(text: string): string {
   return foldCase(text)
     .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '');
+    .replace(/[\u0300-\u036f'’]/g, '');
 }
 
 // Arabic and Persian keypads. Each run of digits starts at a multiple of 16.

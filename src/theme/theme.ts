@@ -28,14 +28,14 @@ export const TARGET = 44;
 export const typography = {
   countdown: {
     fontSize: 96,
-    lineHeight: 104,
+
     fontWeight: '600',
     letterSpacing: -3,
     fontVariant: ['tabular-nums'],
   },
   countdownLong: {
     fontSize: 60,
-    lineHeight: 76,
+
     fontWeight: '600',
     letterSpacing: -2,
     fontVariant: ['tabular-nums'],

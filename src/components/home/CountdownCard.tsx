@@ -75,7 +75,9 @@ export default function CountdownCard({ trip, now }: Props): ReactElement {
         </AppText>
       </View>
       {stale !== null && (
-        <View style={[styles.pill, { backgroundColor: colors.page }]}>
+        <View
+          style={[styles.pill, styles.stale, { backgroundColor: colors.page }]}
+        >
           <Icon icon={CloudOff} color="amber" size={14} />
           <AppText variant="badge" color="amber" style={styles.pillText}>
             {stale}
@@ -88,12 +90,13 @@ export default function CountdownCard({ trip, now }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   card: {
-    gap: spacing.m,
+    gap: spacing.xs,
     paddingHorizontal: spacing.l,
     paddingVertical: spacing.gutter,
     borderRadius: radius.feature,
   },
-  lead: { marginTop: spacing.xs },
+  lead: { marginTop: spacing.s, marginBottom: -spacing.xs },
+  stale: { marginTop: spacing.s },
   pill: {
     alignSelf: 'center',
     flexDirection: 'row',

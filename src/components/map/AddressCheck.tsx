@@ -42,9 +42,14 @@ export default function AddressCheck({
   const engine = useEngine();
   const zone = useAppView(view => view.zone);
   const now = useNow();
-  const { run, busy } = useCommand();
+  const { run } = useCommand();
   const { event, addressIssue, arriveBy } = trip;
   const quoted = `“${clip(event?.where ?? trip.name, QUOTE_LENGTH)}”`;
+
+  function handleSkip(): void {
+    navigation.goBack();
+    run(() => engine.cancelTrip(trip.id));
+  }
 
   return (
     <Screen
@@ -74,17 +79,7 @@ export default function AddressCheck({
         />
       )}
       {addressIssue && (
-        <Button
-          label="Skip this trip"
-          variant="text"
-          busy={busy}
-          onPress={() =>
-            run(
-              () => engine.cancelTrip(trip.id),
-              () => navigation.goBack()
-            )
-          }
-        />
+        <Button label="Skip this trip" variant="text" onPress={handleSkip} />
       )}
     </Screen>
   );

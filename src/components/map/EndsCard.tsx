@@ -13,7 +13,8 @@ import Touchable from '../ui/Touchable';
 const LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.4 };
 
 interface Props {
-  from: string;
+  /** Left out while it is not known. */
+  from?: string;
   to: Spot;
   onChangeAddress?: () => void;
 }
@@ -29,12 +30,13 @@ export default function EndsCard({
       <View style={styles.end}>
         <EndDot end="origin" />
         <AppText
+          accessibilityHint="Starting point"
           variant="small"
           color="secondary"
           style={styles.words}
           {...LINE}
         >
-          From {from}
+          {from ?? '—'}
         </AppText>
       </View>
       <View style={[styles.divider, { borderColor: colors.faint }]} />

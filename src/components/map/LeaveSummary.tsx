@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: spacing.xs,
+    gap: spacing.xs,
   },
   title: { flexShrink: 1 },
   facts: { marginTop: spacing.xs },

@@ -3,6 +3,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { PropsWithChildren, ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
 import { FLOATING_SHADOW, radius, spacing } from '../../theme/theme';
 import SheetHandle from './SheetHandle';
@@ -14,11 +15,14 @@ interface Props extends PropsWithChildren {
 
 export default function MapSheet({ ref, children }: Props): ReactElement {
   const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+
   return (
     <BottomSheet
       ref={ref}
       index={OPENING_STOP}
       snapPoints={SHEET_STOPS}
+      topInset={insets.top}
       animateOnMount={false}
       enableDynamicSizing={false}
       enableOverDrag={false}

@@ -80,7 +80,7 @@ export default function RoutePreview({
       )}
       card={
         <EndsCard
-          from={origin?.name ?? '—'}
+          from={origin?.name}
           to={destination}
           onChangeAddress={onChangeAddress}
         />
@@ -151,6 +151,6 @@ export default function RoutePreview({
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.m },
-  cancel: { flexGrow: 1 },
-  confirm: { flexGrow: 4 },
+  cancel: { flexGrow: 1, paddingHorizontal: spacing.xs },
+  confirm: { flexGrow: 3, paddingHorizontal: spacing.xs },
 });

@@ -17,7 +17,7 @@ import { useTheme } from '../../context/ThemeContext';
 import {
   drawingOrder,
   fitInto,
-  mostDistinctPoint,
+  placeLabels,
 } from '../../helpers/mapProjection';
 import type { RouteMapProps } from '../native/types';
 import RouteCallout from './RouteCallout';
@@ -27,6 +27,7 @@ const GRID = 20;
 
 /** Its tip is at 0,0. */
 const PIN = 'M0 0C-3-6-12-12-12-22a12 12 0 1 1 24 0C12-12 3-6 0 0Z';
+const PIN_HEAD = 22;
 
 interface Props extends RouteMapProps {
   /** The travel time along each line. */
@@ -57,6 +58,7 @@ export default function RouteSketch({
   );
   const start = origin && project(origin);
   const end = project(destination);
+  const markers = [start ?? end, end, { x: end.x, y: end.y - PIN_HEAD }];
   const paths = lines.map(line => line.map(project));
   const routes = drawingOrder(paths, selectedIndex);
 
@@ -133,23 +135,22 @@ export default function RouteSketch({
             stroke={colors.knob}
             strokeWidth={2}
           />
-          <Circle cy={-22} r={4.5} fill={colors.knob} />
+          <Circle cy={-PIN_HEAD} r={4.5} fill={colors.knob} />
         </G>
       </Svg>
       {width > 0 &&
-        routes.map(({ path, index, isSelected }) => (
-          <RouteCallout
-            key={index}
-            label={labels[index] ?? ''}
-            at={mostDistinctPoint(path, [
-              [end],
-              start ? [start] : [],
-              ...paths.filter(other => other !== path),
-            ])}
-            selected={isSelected}
-            onPress={() => onSelect(index)}
-          />
-        ))}
+        placeLabels(paths, markers).map(
+          (at, index) =>
+            at && (
+              <RouteCallout
+                key={index}
+                label={labels[index] ?? ''}
+                at={at}
+                selected={index === selectedIndex}
+                onPress={() => onSelect(index)}
+              />
+            )
+        )}
     </View>
   );
 }

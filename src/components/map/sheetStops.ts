@@ -6,6 +6,6 @@ export const OPENING_SHARE = 0.42;
 export const SHEET_STOPS = [
   '20%',
   `${Math.round(OPENING_SHARE * 100)}%`,
-  '88%',
+  '100%',
 ];
 export const OPENING_STOP = 1;

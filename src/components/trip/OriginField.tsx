@@ -32,7 +32,7 @@ export default function OriginField({
     return (
       <PlaceSearch
         label={LABEL}
-        placeholder="Address you'll leave from"
+        placeholder="Where will you start?"
         error={error}
         onPick={handlePick}
       />

@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
   step: { flexDirection: 'row', gap: spacing.m },
   rail: { alignItems: 'center', width: 20 },
   mark: { justifyContent: 'center' },
-  line: { flex: 1, width: 2, borderRadius: 1 },
+  line: { flex: 1, width: 2, marginVertical: -1, borderRadius: 1 },
   body: { flex: 1, gap: spacing.xs },
   spaced: { paddingBottom: spacing.m },
   headline: {

@@ -95,6 +95,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
   },
   stacked: {
+    flexGrow: 1,
     flexDirection: 'column',
     gap: spacing.xs,
     paddingHorizontal: spacing.xs,

@@ -69,6 +69,7 @@ export default function Dialog({
     >
       <Pressable
         aria-hidden
+        accessible={false}
         tabIndex={-1}
         style={StyleSheet.absoluteFill}
         onPress={onClose}

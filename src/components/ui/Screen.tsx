@@ -1,7 +1,13 @@
 // The frame of every screen: safe areas, a header, a body that stays clear of
 // the keyboard, and a footer pinned below it.
 
-import type { PropsWithChildren, ReactElement, ReactNode, Ref } from 'react';
+import {
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -36,6 +42,7 @@ export default function Screen({
 }: Props): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const [isScrolled, setIsScrolled] = useState(false);
 
   return (
     <View
@@ -63,7 +70,15 @@ export default function Screen({
             // A hardware keyboard must be able to scroll a page of plain text.
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
+            style={[
+              styles.scroller,
+              { borderColor: isScrolled ? colors.border : colors.page },
+            ]}
             contentContainerStyle={styles.content}
+            scrollEventThrottle={16}
+            onScroll={event =>
+              setIsScrolled(event.nativeEvent.contentOffset.y > 0)
+            }
           >
             {children}
           </ScrollView>
@@ -76,6 +91,7 @@ export default function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  scroller: { borderTopWidth: StyleSheet.hairlineWidth },
   content: {
     flexGrow: 1,
     gap: spacing.l,

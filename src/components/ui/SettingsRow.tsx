@@ -98,6 +98,7 @@ export default function SettingsRow({
             // The switch speaks for its row, which only widens the target.
             {...(hasSwitch && {
               role: undefined,
+              accessible: false,
               'aria-hidden': true,
               tabIndex: -1,
             })}

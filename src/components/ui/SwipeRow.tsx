@@ -39,6 +39,7 @@ export default function SwipeRow({
       renderRightActions={(_progress, _translation, row) => (
         <Touchable
           aria-hidden={!isOpen}
+          accessible={isOpen}
           disabled={!isOpen}
           style={[styles.delete, { backgroundColor: colors.red }]}
           onPress={() => {

@@ -1,9 +1,13 @@
 // Home: the countdown of the active trip, or the way to add one.
 
-import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import {
+  useFocusEffect,
+  useNavigation,
+  useScrollToTop,
+} from '@react-navigation/native';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Plus from 'lucide-react-native/icons/plus';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useCallback, useRef, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 import ActiveTrip from '../../components/home/ActiveTrip';
 import NextTripCard from '../../components/home/NextTripCard';
@@ -23,17 +27,22 @@ export default function HomeScreen(): ReactElement {
   const active = useAppView(view => view.active);
   const underWay = useAppView(view => view.underWay);
   const next = useAppView(nextTrip);
+  const activeId = active?.id;
   const scroller = useRef<ScrollView>(null);
   const handleAdd = (): void => navigation.navigate('TripEditor');
 
-  // A new trip, or a tap on an alert, must bring the number into view.
   useScrollToTop(scroller);
-  useEffect(() => {
-    const showTop = (): void =>
-      scroller.current?.scrollTo({ y: 0, animated: false });
-    showTop();
-    return lifecycle.onOpenHome(showTop);
-  }, [lifecycle, active?.id]);
+  // Coming back, a new trip and a tap on an alert all bring the number into view.
+  useFocusEffect(
+    useCallback(() => {
+      if (activeId === undefined) return;
+
+      const showTop = (): void =>
+        scroller.current?.scrollTo({ y: 0, animated: false });
+      showTop();
+      return lifecycle.onOpenHome(showTop);
+    }, [lifecycle, activeId])
+  );
 
   const pressing = (
     <>

@@ -2,7 +2,8 @@
 // Every one can be declined.
 
 import BellOff from 'lucide-react-native/icons/bell-off';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
 import Dial from '../../components/onboarding/Dial';
 import Explanation from '../../components/onboarding/Explanation';
 import OnboardingHeader from '../../components/onboarding/OnboardingHeader';
@@ -26,13 +27,17 @@ export default function OnboardingScreen(): ReactElement {
   );
   const { run, busy } = useCommand();
   const [step, setStep] = useState<OnboardingStep>('location');
+  const scroller = useRef<ScrollView>(null);
   const prompt = step === 'startAddress' ? null : PROMPTS[step];
 
   async function answer(allows: boolean): Promise<void> {
     if (allows && step !== 'startAddress') await engine.askPermission(step);
     const { permissions } = engine.getView();
     const next = stepAfter(step, permissions);
-    if (next) return setStep(next);
+    if (next) {
+      scroller.current?.scrollTo({ y: 0, animated: false });
+      return setStep(next);
+    }
     await engine.changeSettings({
       onboarded: true,
       calendarAutoStart: allows && permissions.calendar === 'granted',
@@ -43,6 +48,7 @@ export default function OnboardingScreen(): ReactElement {
 
   return (
     <Screen
+      scrollRef={scroller}
       footer={
         <>
           {prompt && (
