@@ -2,6 +2,7 @@
 // running them again changes nothing.
 
 import { withdrawUnchosen } from './calendar/sync';
+import { rewindMovement } from './movement/applyFixes';
 import { settlePins } from './movement/watch';
 import { withoutRecords, type Situation, type State } from './state';
 import { MINUTE } from './time';
@@ -29,7 +30,7 @@ function dropLeftovers(state: State, now: number): State {
 
 export function advance(state: State, situation: Situation): State {
   const { now } = situation;
-  let next = withdrawUnchosen(state);
+  let next = withdrawUnchosen(rewindMovement(state, now));
   next = syncTemplates(next, situation);
   next = expireTrips(next, situation);
   next = retimeTrips(next, situation);

@@ -113,9 +113,8 @@ export function createCore(services: Services, afterPass: () => void): Core {
 
   async function observe(change?: Change): Promise<void> {
     if (!isLoaded) return;
-    const changed = change?.(state, situation()) ?? state;
     const current = situation();
-    const next = advance(changed, current);
+    const next = advance(change?.(state, current) ?? state, current);
     const saved = await store.save(next).catch(() => null);
     adopt(saved ?? next, current, saved === null);
   }

@@ -72,7 +72,7 @@ function applyFix(state: State, fix: Fix, situation: Situation): State {
 }
 
 /** After the clock is set back, every new fix would look late. */
-function rewound(state: State, now: number): State {
+export function rewindMovement(state: State, now: number): State {
   const known = state.whereabouts;
   if (!known || known.latest.at <= now) return state;
   const whereabouts = withFix(null, { ...known.trusted, at: 0 });
@@ -98,7 +98,7 @@ export function applyFixes(
       .sort((a, b) => a.at - b.at)
       .reduce(
         (next, fix) => applyFix(next, fix, situation),
-        rewound(state, now)
+        rewindMovement(state, now)
       )
   );
 }

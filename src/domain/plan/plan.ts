@@ -31,7 +31,7 @@ export function planOf(
   return {
     version: PLAN_VERSION,
     snapshot,
-    reloadWidgets: widgetsNeedReload(onWidgets, snapshot, now),
+    reloadWidgets: widgetsNeedReload(onWidgets, snapshot, situation),
     alarms: plannedAlarms(state, now),
     fences: plannedFences(state),
     location: locationNeed(state, situation),

@@ -5,7 +5,13 @@ import { accentFor } from '../../theme/accent';
 import { AMBER_LEAD } from '../countdown';
 import { clip } from '../format';
 import type { Trip } from '../records/trip';
-import { isActive, isWaiting, nameOf, type State } from '../state';
+import {
+  isActive,
+  isWaiting,
+  nameOf,
+  type Situation,
+  type State,
+} from '../state';
 import { isProAt } from '../tier';
 import { HOUR, MINUTE } from '../time';
 import { staleAt } from '../trips/cadence';
@@ -15,6 +21,8 @@ import { PLAN_VERSION, type Snapshot, type SnapshotTrip } from './types';
 // Six trips with names of 40 four-byte characters stay under the 4 KB limit.
 const MAX_TRIPS = 6;
 const NAME_LENGTH = 40;
+
+const WIDGET_MAX_AGE = 30 * MINUTE;
 
 /** iOS ends a Live Activity after 8 hours, which must not be before arrival. */
 export const LOCK_SCREEN_LEAD = 7.5 * HOUR;
@@ -58,12 +66,17 @@ export function snapshotOf(state: State, now: number): Snapshot {
   };
 }
 
-/** iOS rations widget reloads, so a shift of under a minute does not spend one. */
+/** iOS rations widget reloads off screen, so small changes do not spend one. */
 export function widgetsNeedReload(
   shown: Snapshot | null,
   next: Snapshot,
-  now: number
+  { now, onScreen }: Situation
 ): boolean {
+  if (!shown) return true;
+  const checkedAt = ({ trips }: Snapshot): number => trips[0]?.checkedAt ?? 0;
+  if (checkedAt(next) - checkedAt(shown) > (onScreen ? 0 : WIDGET_MAX_AGE)) {
+    return true;
+  }
   const outline = (snapshot: Snapshot): unknown => ({
     ...snapshot,
     trips: snapshot.trips.map(trip => [
@@ -76,7 +89,6 @@ export function widgetsNeedReload(
     ]),
   });
   return (
-    !shown ||
     !isEqual(outline(shown), outline(next)) ||
     next.trips.some(
       ({ leaveAt }, index) =>

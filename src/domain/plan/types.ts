@@ -71,8 +71,9 @@ export interface Plan {
   /** Unless off, iOS keeps a location session, which keeps the app awake. */
   location: LocationNeed;
   /**
-   * Set while a trip is in its live window or under way: Android runs its
-   * service. Both platforms stop by themselves if no plan follows by then.
+   * Set while the active trip is in its live window, or a trip is under way:
+   * Android runs its service. Both platforms stop by themselves if no plan
+   * follows by then. Without it, an iOS session ends at the first arriveBy.
    */
   liveUntil: number | null;
   /** The destination of a departed trip, for the service's notification. */

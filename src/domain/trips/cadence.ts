@@ -55,22 +55,6 @@ export function earliestRefresh({ attempts }: Trip): number {
   return (attempts.at(-2) ?? -Infinity) + MINUTE;
 }
 
-function dueForNewOrigin(
-  state: State,
-  trip: Trip,
-  origin: TripOrigin,
-  tick: number,
-  now: number
-): number {
-  const { askedFrom } = trip;
-  if (!askedFrom) return now;
-  const shift = metresBetween(askedFrom, origin);
-  if (shift <= ORIGIN_SHIFT_M) return Infinity;
-  if (!askedFrom.isPhone || origin.kind !== 'phone') return now;
-  if (trip.arriveBy - now > DAY && shift < RELOCATED_M) return Infinity;
-  return state.whereabouts && isMoving(state.whereabouts.latest) ? tick : now;
-}
-
 function dueByTime(
   trip: Trip,
   last: number,
@@ -97,15 +81,22 @@ export function refreshDueAt(
   { now, onScreen }: Situation
 ): number {
   if (!origin || !isWaiting(trip) || !placeOf(state, trip)) return Infinity;
+  const { askedFrom } = trip;
   const last = trip.attempts.at(-1);
   // An attempt in the future means that the clock was set back.
-  if (last === undefined || last > now) return now;
+  if (!askedFrom || last === undefined || last > now) return now;
+
   const tick = tickAfter(last, latestLeave(trip), onScreen);
-  return Math.max(
-    earliestRefresh(trip),
-    Math.min(
-      dueByTime(trip, last, tick, onScreen),
-      dueForNewOrigin(state, trip, origin, tick, now)
-    )
-  );
+  let dueAt = dueByTime(trip, last, tick, onScreen);
+  const shift = metresBetween(askedFrom, origin);
+  if (shift > ORIGIN_SHIFT_M) {
+    const isRechained = !askedFrom.isPhone || origin.kind !== 'phone';
+    if (isRechained) return now;
+    if (trip.arriveBy - now <= DAY || shift > RELOCATED_M) {
+      const isOnTheMove =
+        state.whereabouts && isMoving(state.whereabouts.latest);
+      dueAt = Math.min(dueAt, isOnTheMove ? tick : now);
+    }
+  }
+  return Math.max(dueAt, earliestRefresh(trip));
 }

@@ -25,22 +25,30 @@ export function settingsCommands(core: Core, lanes: Lanes): SettingsCommands {
     return { calendarIds: (await listCalendars()).map(({ id }) => id) };
   }
 
+  function chooseIcon({ iconVariant, palette }: Settings): Promise<void> {
+    return orRefuse(
+      icon.choose(iconVariant, palette),
+      'The phone would not change the icon.'
+    );
+  }
+
   async function changeSettings(change: Partial<Settings>): Promise<void> {
     const wanted = checked(settingsSchema, {
       ...core.state().settings,
       ...change,
     });
-    if ('iconVariant' in change || 'palette' in change) {
-      await orRefuse(
-        icon.choose(wanted.iconVariant, wanted.palette),
-        'The phone would not change the icon.'
-      );
-    }
     const calendars = await firstCalendars(wanted);
-    await core.command(state => {
-      const merged = { ...state.settings, ...change, ...calendars };
-      return patched(state, { settings: checked(settingsSchema, merged) });
-    });
+    const changesIcon = 'iconVariant' in change || 'palette' in change;
+    if (changesIcon) await chooseIcon(wanted);
+    try {
+      await core.command(state => {
+        const merged = { ...state.settings, ...change, ...calendars };
+        return patched(state, { settings: checked(settingsSchema, merged) });
+      });
+    } catch (error) {
+      if (changesIcon) await chooseIcon(core.state().settings);
+      throw error;
+    }
   }
 
   async function askPermission(name: PermissionName): Promise<void> {

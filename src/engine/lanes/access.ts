@@ -17,10 +17,9 @@ export function recordEntitlement(
   core: Core,
   { isPro, proSource }: Entitlement
 ): Promise<void> {
-  return core.observe((state, { now }) => ({
-    ...state,
-    entitlement: { isPro, proSource, checkedAt: now },
-  }));
+  return core.observe((state, { now }) =>
+    patched(state, { entitlement: { isPro, proSource, checkedAt: now } })
+  );
 }
 
 /** An unreachable store changes nothing, so the cached answer runs its course. */

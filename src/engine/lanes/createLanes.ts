@@ -54,10 +54,7 @@ export function createLanes(core: Core): Lanes {
 
   function lookAround(reason: WakeReason | 'launch'): void {
     const { now, onScreen } = core.situation();
-    // Fixes can come every few seconds, and the rest changes far more slowly.
-    if (reason === 'fix' && Math.abs(now - lookedAroundAt) < MINUTE) return;
     lookedAroundAt = now;
-
     if (reason === 'open' || (reason === 'launch' && onScreen)) {
       traffic.hurry();
       calendar.retryLookups();
@@ -96,9 +93,13 @@ export function createLanes(core: Core): Lanes {
 
   async function wake(reason: WakeReason | 'launch'): Promise<void> {
     if (reason === 'launch') seen = core.state();
-    lookAround(reason);
     void fixes.backlog.run();
-    await core.observe();
+    // Fixes can come every few seconds, and the rest changes far more slowly.
+    const sinceLast = Math.abs(core.services.clock.now() - lookedAroundAt);
+    if (reason !== 'fix' || sinceLast >= MINUTE) {
+      lookAround(reason);
+      await core.observe();
+    }
     for (;;) {
       const busy = all.flatMap(lane => lane.busy() ?? []);
       if (busy.length === 0) return;

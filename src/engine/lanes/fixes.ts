@@ -4,6 +4,7 @@ import type { Fix } from '../../domain/geo';
 import { applyFixes } from '../../domain/movement/applyFixes';
 import { FRESH_FIX } from '../../domain/movement/watch';
 import { locationNeed } from '../../domain/plan/location';
+import { deadlineOf } from '../../domain/trips/finish';
 import type { Core } from '../core';
 import { createLane, type Lane } from './lane';
 
@@ -21,26 +22,29 @@ export function createFixes(core: Core): Fixes {
   const { clock, location } = core.services;
   const take = (fixes: Fix[]): Promise<void> =>
     core.observe((state, situation) => applyFixes(state, fixes, situation));
-  let waiting: Fix[] = [];
+  const waiting: Fix[] = [];
   let unansweredSince: number | null = null;
+
+  async function catchUp(instant: number): Promise<void> {
+    core.markCaughtUp(instant);
+    const { trips } = core.state();
+    if (trips.some(trip => deadlineOf(trip) < instant)) await core.observe();
+  }
 
   const backlog = createLane(clock, async () => {
     // The last read hung. Trips must still end, and live fixes still count.
     if (unansweredSince !== null) {
-      core.markCaughtUp(unansweredSince);
       await take(waiting.splice(0));
+      await catchUp(unansweredSince);
     }
     const askedAt = clock.now();
     unansweredSince = askedAt;
     const stored = await location.backlog().catch(() => null);
     unansweredSince = null;
 
-    const fixes = [...(stored?.fixes ?? []), ...waiting];
-    waiting = [];
-    await core.observe((state, situation) => {
-      core.markCaughtUp(askedAt);
-      return applyFixes(state, fixes, situation);
-    });
+    const fixes = [...(stored?.fixes ?? []), ...waiting.splice(0)];
+    if (fixes.length > 0) await take(fixes);
+    await catchUp(askedAt);
     if (stored?.fixes.length && !core.view().problems.unsaved) {
       await stored.acknowledge();
     }
