@@ -28,9 +28,10 @@ export default defineConfig({
     },
   },
   webServer: {
-    command: 'npm run dev -- --mode test',
-    env: { PORT: port },
+    command: 'npx vite build --mode test --logLevel error && npx vite preview',
+    // A development build keeps React's warnings, which fail a test.
+    env: { PORT: port, NODE_ENV: 'development' },
     url,
-    timeout: 120_000,
+    timeout: 300_000,
   },
 });

@@ -5,6 +5,10 @@ import react from '@vitejs/plugin-react';
 import { defineConfig, type Plugin } from 'vite';
 
 const port = Number(process.env.PORT ?? 5817);
+const address = { host: '127.0.0.1', port, strictPort: true };
+
+// One for each port, as two servers that share a cache spoil it.
+const scratch = `../node_modules/.vite/${port}`;
 
 // Libraries ship their browser code in `.web` files. The app has none.
 const plain = ['.tsx', '.ts', '.mjs', '.js'];
@@ -42,9 +46,8 @@ function worklets(): Plugin {
 
 export default defineConfig(({ mode }) => ({
   root: 'dev',
-  // Two servers that share a cache spoil each other's.
-  cacheDir: `../node_modules/.vite/${port}`,
-  envDir: '..',
+  cacheDir: scratch,
+  envDir: mode === 'test' ? false : '..',
   envPrefix: 'TOMTOM_',
   plugins: [react(), worklets()],
   define: { __DEV__: mode !== 'production', global: 'globalThis' },
@@ -55,11 +58,8 @@ export default defineConfig(({ mode }) => ({
   optimizeDeps: {
     rolldownOptions: { resolve: { extensions }, plugins: [worklets()] },
   },
-  server: {
-    host: '127.0.0.1',
-    port,
-    strictPort: true,
-    // An edit must not reload a page that is under test.
-    ...(mode === 'test' && { watch: null }),
-  },
+  // Only the tests build it: one file loads far faster than hundreds of modules.
+  build: { outDir: `${scratch}-build`, emptyOutDir: true, minify: false },
+  server: address,
+  preview: address,
 }));
