@@ -35,6 +35,11 @@ export default function ActiveTrip({ trip, children }: Props): ReactElement {
       {timed && (
         <>
           <TrafficCard trip={timed} now={now} />
+          <BackgroundStatus
+            shownWhen="paused"
+            leaveAt={timed.leaveAt}
+            now={now}
+          />
           <Timeline
             from={trip.startsFrom?.name}
             to={trip.name}
@@ -45,7 +50,11 @@ export default function ActiveTrip({ trip, children }: Props): ReactElement {
             weather={trip.weather}
             arriveBy={trip.arriveBy}
           />
-          <BackgroundStatus leaveAt={timed.leaveAt} now={now} />
+          <BackgroundStatus
+            shownWhen="live"
+            leaveAt={timed.leaveAt}
+            now={now}
+          />
         </>
       )}
     </>

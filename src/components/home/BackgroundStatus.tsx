@@ -11,14 +11,17 @@ import { useRemedy } from '../../hooks/useRemedy';
 import Banner from '../ui/Banner';
 
 interface Props {
+  /** Bad news is set higher on the page than good. */
+  shownWhen: 'live' | 'paused';
   leaveAt: number;
   now: number;
 }
 
 export default function BackgroundStatus({
+  shownWhen,
   leaveAt,
   now,
-}: Props): ReactElement {
+}: Props): ReactElement | null {
   const { wakesUnattended } = useServices().lifecycle;
   const permissions = useAppView(view => view.permissions);
   const zone = useAppView(view => view.zone);
@@ -31,6 +34,7 @@ export default function BackgroundStatus({
     zone,
   });
 
+  if (isLive !== (shownWhen === 'live')) return null;
   return (
     <Banner
       icon={isLive ? Radio : CirclePause}

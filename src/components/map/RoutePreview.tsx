@@ -120,7 +120,10 @@ export default function RoutePreview({
           >
             {preview.failure ? (
               <>
-                <FailureBanner failure={preview.failure} onRetry={retry} />
+                {/* The leave time takes its place, so the field stays in view. */}
+                {typedSec === null && (
+                  <FailureBanner failure={preview.failure} onRetry={retry} />
+                )}
                 <TravelMinutesField
                   {...typed.field}
                   hint={

@@ -3,13 +3,16 @@
 
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import {
+  useContext,
   useMemo,
+  useRef,
   useState,
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
 import { useAppView } from '../../context/EngineContext';
+import { RevealContext } from '../../context/RevealContext';
 import type { Destination } from '../../domain/draft';
 import { MAX_NAME_LENGTH } from '../../domain/records/fields';
 import {
@@ -57,6 +60,9 @@ export default function PlaceSearch({
   children,
 }: Props): ReactElement {
   const places = useAppView(view => view.places);
+  const reveal = useContext(RevealContext);
+  const whole = useRef<View>(null);
+  const input = useRef<TextInput>(null);
   const [text, setText] = useState(initialText);
   const { search, retry } = usePlaceSearch(text);
   const matches = useMemo(
@@ -72,9 +78,17 @@ export default function PlaceSearch({
     onPick(place);
   }
 
+  // Results would otherwise arrive behind the keyboard.
+  function handleLayout(): void {
+    if (whole.current && Keyboard.isVisible() && input.current?.isFocused()) {
+      reveal(whole.current);
+    }
+  }
+
   return (
-    <View style={styles.search}>
+    <View ref={whole} style={styles.search} onLayout={handleLayout}>
       <SearchField
+        ref={input}
         aria-label={label}
         placeholder={placeholder}
         value={text}

@@ -1,24 +1,23 @@
 // The frame of every screen: safe areas, a header, a body that stays clear of
 // the keyboard, and a footer pinned below it.
 
-import {
-  useState,
-  type PropsWithChildren,
-  type ReactElement,
-  type ReactNode,
-  type Ref,
+import type {
+  PropsWithChildren,
+  ReactElement,
+  ReactNode,
+  RefObject,
 } from 'react';
 import {
   KeyboardAvoidingView,
-  ScrollView,
   StyleSheet,
   View,
+  type ScrollView,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
-import { spacing } from '../../theme/theme';
 import Footer from './Footer';
 import ScreenHeader, { type HeaderKind } from './ScreenHeader';
+import ScrollBody from './ScrollBody';
 
 interface Props extends PropsWithChildren {
   /** Without one, the screen has no header. */
@@ -28,7 +27,7 @@ interface Props extends PropsWithChildren {
   /** A `list` body scrolls and pads itself. */
   body?: 'scroll' | 'list';
   footer?: ReactNode;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
 }
 
 export default function Screen({
@@ -42,7 +41,6 @@ export default function Screen({
 }: Props): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const [isScrolled, setIsScrolled] = useState(false);
 
   return (
     <View
@@ -65,23 +63,7 @@ export default function Screen({
         {body === 'list' ? (
           <View style={styles.fill}>{children}</View>
         ) : (
-          <ScrollView
-            ref={scrollRef}
-            // A hardware keyboard must be able to scroll a page of plain text.
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            style={[
-              styles.scroller,
-              { borderColor: isScrolled ? colors.border : colors.page },
-            ]}
-            contentContainerStyle={styles.content}
-            scrollEventThrottle={16}
-            onScroll={event =>
-              setIsScrolled(event.nativeEvent.contentOffset.y > 0)
-            }
-          >
-            {children}
-          </ScrollView>
+          <ScrollBody scrollRef={scrollRef}>{children}</ScrollBody>
         )}
         {!!footer && <Footer>{footer}</Footer>}
       </KeyboardAvoidingView>
@@ -91,12 +73,4 @@ export default function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  scroller: { borderTopWidth: StyleSheet.hairlineWidth },
-  content: {
-    flexGrow: 1,
-    gap: spacing.l,
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.s,
-    paddingBottom: spacing.xl,
-  },
 });
