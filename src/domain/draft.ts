@@ -3,6 +3,7 @@
 import * as z from 'zod';
 import { spotSchema } from './geo';
 import { bufferMinSchema, modeSchema, weekdaysSchema } from './records/fields';
+import type { Trip } from './records/trip';
 import { DAY } from './time';
 
 const MAX_DAYS_AHEAD = 366;
@@ -22,6 +23,8 @@ export type Destination = z.infer<typeof destinationSchema>;
 const completeDraftSchema = z.object({
   /** The trip's id, fixed when the editor opens, so two confirms make one trip. */
   id: z.string(),
+  /** For an edit: `eventStamp` of the trip when the draft was made from it. */
+  openedOn: z.string().optional(),
   destination: destinationSchema,
   origin: spotSchema.nullable(),
   arriveBy: z.number({ error: 'Choose an arrival date and time.' }),
@@ -42,6 +45,11 @@ export const typedTravelMinSchema = z
   .int(TYPED_MIN_ERROR)
   .min(1, TYPED_MIN_ERROR)
   .max(MAX_TYPED_MIN, TYPED_MIN_ERROR);
+
+/** Changes when the trip's calendar event is moved or relocated. */
+export function eventStamp({ event }: Trip): string {
+  return event ? `${event.startsAt} ${event.where}` : '';
+}
 
 export function draftSchemaAt(now: number): z.ZodType<CompleteDraft> {
   return completeDraftSchema.extend({

@@ -24,6 +24,9 @@ export const fixSchema = pointSchema.extend({
 });
 export type Fix = z.infer<typeof fixSchema>;
 
+/** Within this of a place, the phone is in its neighbourhood. */
+export const NEARBY_M = 500;
+
 const EARTH_RADIUS_M = 6_371_000;
 const RADIANS = Math.PI / 180;
 

@@ -133,6 +133,11 @@ export function isActive(trip: Trip): boolean {
   return trip.state === 'active' || trip.state === 'leaveNow';
 }
 
+/** The user is expected to travel for it, so it may count down. */
+export function isInPlay(trip: Trip): boolean {
+  return trip.addressIssue === null && trip.dormant === null;
+}
+
 export function placeOf(state: State, trip: Trip): Place | null {
   return trip.placeId === null
     ? null

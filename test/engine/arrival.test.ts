@@ -181,3 +181,44 @@ test('deleting a place cancels its trips and leaves its history whole', async ()
   expect(phone.view).toMatchObject({ places: [], queue: [], templates: [] });
   expect(await history(phone)).toMatchObject([{ placeName: 'Office' }]);
 });
+
+test('driving past the door two hours early does not end the trip', async () => {
+  const phone = await phoneWithTrip({}, { to: SCHOOL, arriveBy: at('10:30') });
+  await phone.lock();
+  phone.movement.drive(spot('Home', 6000, 90));
+  await phone.advanceTo(at('10:10'));
+  expect(phone.log.firedAt('leaveNow')).toEqual([at('10:05')]);
+});
+
+test('a quick drop-off short of the school gate still lets the next trip end', async () => {
+  const phone = await phoneWithTrip({}, { to: SCHOOL, arriveBy: at('08:25') });
+  await phone.user.addTrip({ to: OFFICE, arriveBy: at('09:00') });
+  await phone.lock();
+  await phone.advanceTo(at('08:15'));
+  phone.movement.drive(spot('Kerb', 2800, 90));
+  await phone.advance(360 * SECOND);
+  phone.movement.drive(OFFICE);
+  await phone.advanceTo(at('08:50'));
+  expect(phone.log.firedAt('leaveNow')).toEqual([at('08:00')]);
+  expect(await history(phone)).toMatchObject([
+    { placeName: 'Office', outcome: 'arrived' },
+    { placeName: 'School', outcome: 'noArrival' },
+  ]);
+  expect(phone.bridge.plan.location).toBe('off');
+});
+
+test('an iPhone that slept through the alert still records the drive', async () => {
+  const phone = await phoneWithTrip(
+    { platform: 'ios' },
+    { arriveBy: at('09:00', 1) }
+  );
+  phone.background.refreshEvery = null;
+  await phone.lock();
+  await phone.advanceTo(at('08:35', 1));
+  phone.movement.drive(OFFICE);
+  await phone.advanceTo(at('12:00', 1));
+  await phone.open();
+  expect(await history(phone)).toMatchObject([
+    { outcome: 'arrived', deltaMin: -5 },
+  ]);
+});

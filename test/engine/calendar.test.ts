@@ -1,6 +1,8 @@
 // Events become trips, and the trips follow what happens to the events.
 
+import { CommandError } from '../../src/domain/errors';
 import { HOUR, MINUTE } from '../../src/domain/time';
+import { draftOf } from '../../src/helpers/tripDrafts';
 import {
   at,
   bookedAt,
@@ -231,6 +233,42 @@ test.each([
     expect(kindsFired(phone)).toEqual(['checkAddress']);
     expect(phone.log.alarms).toEqual([]);
     expect(await history(phone)).toEqual([]);
+  }
+);
+
+test('moving an event with an unknown address does not repeat the notice', async () => {
+  const { phone, add, sync } = await calendarPhone();
+  phone.routing.placesFor = () => [];
+  phone.calendar.move((await add()).id, HOUR);
+  await sync();
+  expect(kindsFired(phone)).toEqual(['checkAddress']);
+});
+
+test('an event that can never be looked up warns the user', async () => {
+  const { phone, add } = await calendarPhone();
+  await phone.setAirplaneMode(true);
+  await add();
+  await phone.advanceTo(at('10:00'));
+  expect(phone.log.alerts).toMatchObject([
+    { kind: 'noEstimate', at: at('08:30') },
+  ]);
+});
+
+test.each([
+  ['moved', (calendar, id) => calendar.move(id, -HOUR), [at('09:00')]],
+  ['deleted', (calendar, id) => calendar.delete(id), []],
+])(
+  'confirming an event that was %s meanwhile is refused',
+  async (_, change, arrivals) => {
+    const { phone, add, sync } = await calendarPhone();
+    const event = await add();
+    const [trip] = phone.view.queue;
+    change(phone.calendar, event.id);
+    await sync();
+    await expect(phone.user.addTrip(draftOf(trip))).rejects.toThrow(
+      CommandError
+    );
+    expect(phone.view.queue.map(({ arriveBy }) => arriveBy)).toEqual(arrivals);
   }
 );
 

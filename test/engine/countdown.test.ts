@@ -216,3 +216,11 @@ test('with no trip, nothing runs', async () => {
   expect(phone.lockScreen.trip()).toBeNull();
   expect(phone.notifications.booked).toEqual([]);
 });
+
+test('a busy service is asked hourly, not every minute, about a distant trip', async () => {
+  const phone = await phoneWithTrip({}, { arriveBy: at('20:00') });
+  await phone.lock();
+  phone.faults.fail('routing', 'busy');
+  await phone.advance(5 * HOUR);
+  expect(phone.log.routes).toHaveLength(6);
+});

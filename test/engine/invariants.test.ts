@@ -72,10 +72,16 @@ async function checkInvariants({ phone, added }) {
   expect(ids).toEqual(expect.arrayContaining([...added]));
 
   const leaveNows = alerts => alerts.filter(({ kind }) => kind === 'leaveNow');
-  const booked = leaveNows(phone.notifications.booked);
+  // Whether a trip to where the user already is keeps its alert depends on the last fix.
+  const booked = leaveNows(phone.notifications.booked).filter(
+    ({ id }) =>
+      !queue.some(trip => trip.dormant === 'there' && id.startsWith(trip.id))
+  );
   const fired = phone.log.alerts.map(alert => alert.id);
   const idOf = trip => `${trip.id}.${trip.revision}.leaveNow`;
-  const timed = queue.filter(trip => trip.estimate && !trip.addressIssue);
+  const timed = queue.filter(
+    trip => trip.estimate && !trip.addressIssue && !trip.dormant
+  );
   expect(new Set(booked.map(({ id, at }) => [id, at]))).toEqual(
     new Set(
       timed

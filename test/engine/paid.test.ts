@@ -156,6 +156,15 @@ describe('weather', () => {
     expect(phone.log.firedAt('weatherPrep')).toEqual(times);
   });
 
+  test('the prep alert comes back with the snow', async () => {
+    const phone = await forecastPhone('snow', 0.6);
+    phone.weather.outlook.precipProb = 0.4;
+    await phone.advanceTo(at('10:30'));
+    phone.weather.outlook.precipProb = 0.9;
+    await phone.advanceTo(at('12:00'));
+    expect(phone.log.firedAt('weatherPrep')).toHaveLength(1);
+  });
+
   test.each(['fail', 'hang'])(
     'if calls %s, the cache lasts three hours',
     async fault => {

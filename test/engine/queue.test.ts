@@ -1,7 +1,6 @@
 // Order, chaining and repeating trips.
 
 import { HOME } from '../../dev/phone/world/town';
-import { metresBetween } from '../../src/domain/geo';
 import { DAY, HOUR, MINUTE } from '../../src/domain/time';
 import {
   at,
@@ -110,27 +109,6 @@ describe('a repeating trip', () => {
     await phone.engine.deleteTemplate(id);
     await phone.settle();
     expect(phone.notifications.booked).toEqual([]);
-  });
-
-  test('is not timed for tomorrow from the office', async () => {
-    const phone = await openPhone({ platform: 'ios' });
-    phone.routing.travelSecFor = ({ origin, destination }) =>
-      Math.round(metresBetween(origin, destination) / 600) * 60;
-    await phone.user.addTrip({
-      to: OFFICE,
-      arriveBy: at('09:00'),
-      repeatOn: WORKDAYS,
-    });
-    await phone.advanceTo(at('08:35'));
-    phone.movement.drive(OFFICE);
-    await phone.advanceTo(at('10:00'));
-    phone.kill();
-    phone.movement.stay(HOME);
-    await phone.advanceTo(at('09:00', 1));
-    expect(phone.log.firedAt('leaveNow')).toEqual([
-      at('08:35'),
-      at('08:35', 1),
-    ]);
   });
 
   async function inBerlin(firstDay, time = '08:00', repeatOn = WORKDAYS) {

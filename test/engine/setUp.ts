@@ -3,6 +3,7 @@
 import { createVirtualPhone } from '../../dev/phone/virtualPhone';
 import { pointFrom } from '../../dev/phone/world/geometry';
 import { HOME } from '../../dev/phone/world/town';
+import { metresBetween } from '../../src/domain/geo';
 
 /** London time on Monday 12 April 2027, or so many days later. */
 export const at = (time, days = 0) =>
@@ -29,6 +30,12 @@ export async function phoneWithTrip(options = {}, trip = {}) {
   const phone = await openPhone(options);
   await phone.user.addTrip({ to: OFFICE, arriveBy: at('09:00'), ...trip });
   return phone;
+}
+
+/** Every drive goes at 10 m/s, so the office is 20 minutes from home. */
+export function timeByDistance(phone) {
+  phone.routing.travelSecFor = ({ origin, destination }) =>
+    Math.round(metresBetween(origin, destination) / 600) * 60;
 }
 
 export async function history(phone) {

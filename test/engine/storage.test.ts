@@ -163,3 +163,12 @@ test('on a full disk the countdown goes on, and is saved once there is room', as
   expect(phone.view.problems.unsaved).toBe(false);
   expect(await history(phone)).toMatchObject([{ outcome: 'arrived' }]);
 });
+
+test('an icon that cannot be saved is switched back', async () => {
+  const phone = await openPhone();
+  phone.faults.fail('storage.setMany', DISK_FULL);
+  await expect(
+    phone.engine.changeSettings({ iconVariant: 3 })
+  ).rejects.toThrow();
+  expect(phone.icon.chosen).toEqual({ variant: 0, palette: 0 });
+});

@@ -1,6 +1,7 @@
 // Decides when each of a trip's alerts sounds. The trip keeps the bookings, so
 // that one which has fired never fires again, whatever restarts follow.
 
+import { ALREADY_THERE_LEAD } from '../movement/arrival';
 import type { AlertKind, Booking, Trip } from '../records/trip';
 import { patched, type Situation, type State } from '../state';
 import { HOUR, MINUTE, SECOND } from '../time';
@@ -16,6 +17,7 @@ const REMINDERS = [
 const NOTABLE_SHIFT = 5 * MINUTE;
 const WEATHER_PREP_LEAD = 3 * HOUR;
 const NO_ESTIMATE_LEAD = 90 * MINUTE;
+const NO_ESTIMATE_PATIENCE = 10 * MINUTE;
 const ERRAND_LEAD = 10 * MINUTE;
 
 type Times = Partial<Record<AlertKind, number>>;
@@ -86,13 +88,25 @@ function wantedTimes(state: State, trip: Trip, situation: Situation): Times {
       trip.progress !== 'nearer';
     return mayBeErrand && leaveAt > now ? { stillGoing: leaveAt } : {};
   }
-  if (trip.addressIssue) {
-    const needsUser = trip.event !== null && trip.addressIssue !== 'pending';
-    return needsUser ? { checkAddress: unmuted(now) } : {};
+  if (trip.addressIssue && trip.addressIssue !== 'pending') {
+    return trip.event ? { checkAddress: unmuted(now) } : {};
   }
   if (leaveAt === null) {
-    const warnAt = trip.arriveBy - NO_ESTIMATE_LEAD;
-    return trip.failure && warnAt > now ? { noEstimate: warnAt } : {};
+    const warnAt = Math.max(
+      trip.arriveBy - NO_ESTIMATE_LEAD,
+      trip.createdAt + NO_ESTIMATE_PATIENCE
+    );
+    return warnAt > now && warnAt < trip.arriveBy && !trip.dormant
+      ? { noEstimate: warnAt }
+      : {};
+  }
+  if (trip.dormant) {
+    // The user may go out while the app is not running, so only a late fix will do.
+    const fix = state.whereabouts?.trusted;
+    const isSeenThere = fix && leaveAt - fix.at <= ALREADY_THERE_LEAD;
+    return trip.dormant === 'covered' || isSeenThere
+      ? {}
+      : { leaveNow: Math.max(now, leaveAt) };
   }
   if (leaveAt <= now || trip.alerts.leaveNow?.fired) return { leaveNow: now };
 

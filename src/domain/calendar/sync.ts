@@ -14,16 +14,18 @@ import { createTrip, movedTo, rerouted } from '../trips/create';
 import { dropTrips } from '../trips/queue';
 import { isEventSpent, visitKey } from '../trips/spent';
 import { applyFindings, destinationFor, type Finding } from './destinations';
+import type { Readings } from './readings';
 import type { CalendarEvent } from './types';
 import { meetingKey, visitsIn, type Visit } from './visits';
 
 export const CALENDAR_WINDOW = DAY;
 
 /** A successful read. Only what it covers can be taken as deleted. */
-export interface CalendarRead {
+interface CalendarRead {
   calendarIds: string[];
   from: number;
   events: CalendarEvent[];
+  readings: Readings;
 }
 
 export function chosenCalendars({ settings }: State): string[] {
@@ -95,7 +97,7 @@ function withoutCopies(
 
 export function syncCalendar(
   before: State,
-  { calendarIds, from, events }: CalendarRead,
+  { calendarIds, from, events, readings }: CalendarRead,
   situation: Situation
 ): State {
   const chosen = new Set(chosenCalendars(before));
@@ -108,7 +110,7 @@ export function syncCalendar(
     event.startsAt > Math.max(from, situation.now) &&
     event.startsAt < from + CALENDAR_WINDOW;
 
-  const visits = visitsIn(before, events.filter(isCovered));
+  const visits = visitsIn(before, events.filter(isCovered), readings);
   const state = applyFindings(before, visits.flatMap(coordinatesIn), situation);
 
   // A resync can change an event's id, which leaves its time and place to go by.

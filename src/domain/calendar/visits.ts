@@ -2,11 +2,10 @@
 
 import { foldText } from '../foldText';
 import { clip } from '../format';
-import { savedPlaces } from '../places';
 import { MAX_NAME_LENGTH } from '../records/fields';
 import type { EventLink } from '../records/trip';
 import type { State } from '../state';
-import { readLocationField } from './location/readLocationField';
+import type { Readings } from './readings';
 import type { CalendarEvent, LocationReading } from './types';
 
 export interface Visit {
@@ -34,36 +33,11 @@ function whereOf(state: State, reading: Visit['reading']): string {
   }
 }
 
-/** Every wake reads the same texts again, and only a new saved name alters them. */
-const lastReadings = new WeakMap<
-  State['places'],
-  Map<string, LocationReading>
->();
-
-function readingsOf(
+export function visitsIn(
   state: State,
-  events: CalendarEvent[]
-): Map<string, LocationReading> {
-  const known = lastReadings.get(state.places);
-  let savedIds: Map<string, string> | undefined;
-  const savedPlaceId = (name: string): string | null => {
-    savedIds ??= new Map(
-      savedPlaces(state).map(place => [foldText(place.name), place.id])
-    );
-    return savedIds.get(foldText(name)) ?? null;
-  };
-  const readings = new Map(
-    events.map(({ location }) => [
-      location,
-      known?.get(location) ?? readLocationField(location, savedPlaceId),
-    ])
-  );
-  lastReadings.set(state.places, readings);
-  return readings;
-}
-
-export function visitsIn(state: State, events: CalendarEvent[]): Visit[] {
-  const readings = readingsOf(state, events);
+  events: CalendarEvent[],
+  readings: Readings
+): Visit[] {
   // A shared calendar's copy does not know that the user declined.
   const declined = new Set(events.filter(e => e.declined).map(meetingKey));
   declined.delete(null);
@@ -71,7 +45,7 @@ export function visitsIn(state: State, events: CalendarEvent[]): Visit[] {
   return events.flatMap(event => {
     if (event.allDay || event.cancelled || event.declined) return [];
     if (declined.has(meetingKey(event))) return [];
-    let reading = readings.get(event.location) ?? { kind: 'none' };
+    let reading = readings.byText.get(event.location) ?? { kind: 'none' };
     if (event.coordinates && reading.kind !== 'saved') {
       const label = reading.kind === 'search' ? reading.query : null;
       reading = { kind: 'coordinates', point: event.coordinates, label };

@@ -5,6 +5,7 @@ import type { Fix } from '../geo';
 import type { Trip } from '../records/trip';
 import { mapTrips, patched, type Situation, type State } from '../state';
 import { deadlineOf } from '../trips/finish';
+import { startDue } from '../trips/queue';
 import { judgeArrival, judgePresence } from './arrival';
 import { judgeDeparture } from './departure';
 import { judgeErrand } from './resume';
@@ -67,7 +68,8 @@ function applyFix(state: State, fix: Fix, situation: Situation): State {
     fix.at > latestAt
       ? { ...state, whereabouts: withFix(state.whereabouts, fix) }
       : state;
-  const judged = judgeWaiting(settlePins(seen, then), fix, latestAt, then);
+  const watched = settlePins(startDue(seen, then.now), then);
+  const judged = judgeWaiting(watched, fix, latestAt, then);
   return judgeUnderWay(judged, fix, latestAt, then);
 }
 

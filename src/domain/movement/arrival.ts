@@ -3,16 +3,17 @@
 import { metresBetween, type Fix, type Point } from '../geo';
 import type { Trip } from '../records/trip';
 import { latestLeave, placeOf, type Situation, type State } from '../state';
-import { MINUTE } from '../time';
+import { HOUR, MINUTE } from '../time';
 import { finishTrip, type Ending } from '../trips/finish';
 import { resume } from './resume';
 import { pinAtArrival, type Watch } from './watch';
-import { isAccurate, isOutside } from './whereabouts';
+import { hasStopped, isAccurate, isOutside } from './whereabouts';
 
 export const ARRIVAL_RADIUS_M = 150;
+export const ALREADY_THERE_LEAD = 10 * MINUTE;
 
 const LONGEST_GAP = 15 * MINUTE;
-const ALREADY_THERE_LEAD = 10 * MINUTE;
+const STANDING_MPS = 0.5;
 
 /** The pin or the route's end, whichever the fix is at. Large sites have both. */
 function doorReached(state: State, trip: Trip, fix: Fix): Point | undefined {
@@ -23,21 +24,48 @@ function doorReached(state: State, trip: Trip, fix: Fix): Point | undefined {
   );
 }
 
+/** What one arrival shows about another trip that was under way. */
+function afterArrival(
+  state: State,
+  other: Trip,
+  arrived: Trip,
+  { now, zone }: Situation
+): State {
+  if (other.departedAt === null) return state;
+  // A later trip cannot have left on the way to this one.
+  if (other.departedAt > (arrived.departedAt ?? Infinity)) {
+    return resume(state, other, null);
+  }
+  return other.arriveBy < now
+    ? finishTrip(
+        state,
+        { trip: other, outcome: 'noArrival', arrivedAt: null, travelled: true },
+        zone
+      )
+    : state;
+}
+
 function arrive(
   state: State,
   ending: Ending,
   door: Point,
   situation: Situation
 ): State {
-  // A later trip cannot have left on the way to this one.
-  const leftAt = ending.trip.departedAt ?? Infinity;
-  const resumed = state.trips
-    .filter(({ departedAt }) => departedAt !== null && departedAt > leftAt)
-    .reduce(
-      (next, trip) => resume(next, trip, null),
-      finishTrip(state, ending, situation.zone)
-    );
-  return pinAtArrival(resumed, door, situation);
+  const finished = finishTrip(state, ending, situation.zone);
+  const settled = finished.trips.reduce(
+    (next, other) => afterArrival(next, other, ending.trip, situation),
+    finished
+  );
+  return pinAtArrival(settled, door, situation);
+}
+
+/** Before the alert is due, going past the door must not end the trip. */
+function isPassing(state: State, trip: Trip, fix: Fix): boolean {
+  const early = latestLeave(trip) - fix.at;
+  const isStanding = fix.speedMps !== null && fix.speedMps < STANDING_MPS;
+  if (early <= 0 || (early <= HOUR && isStanding)) return false;
+  const known = state.whereabouts;
+  return known?.latest !== fix || !hasStopped(known);
 }
 
 /** For a departed trip. `previousAt` is when the phone was seen before the fix. */
@@ -49,7 +77,7 @@ export function judgeArrival(
   situation: Situation
 ): State {
   const door = doorReached(state, trip, fix);
-  if (!door) return state;
+  if (!door || isPassing(state, trip, fix)) return state;
   const unseenFrom = Math.max(previousAt, trip.pin?.at ?? trip.departedAt ?? 0);
   const provesNoTime =
     fix.at - unseenFrom > LONGEST_GAP &&
@@ -73,14 +101,19 @@ export function judgePresence(
 ): State {
   const { pin } = trip;
   const known = state.whereabouts;
-  const canTell = pin ? !isOutside(fix, pin) : origin.kind !== 'chained';
+  const canTell = pin
+    ? !isOutside(fix, pin)
+    : origin.after?.progress !== 'none';
   if (!canTell || known?.trusted !== fix) return state;
   if (latestLeave(trip) - fix.at > ALREADY_THERE_LEAD) return state;
   const door = fix.at <= trip.arriveBy && doorReached(state, trip, fix);
   if (!door) return state;
 
-  const travelled = pin !== null && metresBetween(pin, door) > ARRIVAL_RADIUS_M;
-  const arrivedAt = travelled ? Math.max(known.rest.since, pin.at) : fix.at;
+  const travelled = [pin, trip.estimate?.from].some(
+    start => start && metresBetween(start, door) > ARRIVAL_RADIUS_M
+  );
+  const arrivedAt =
+    travelled && pin ? Math.max(known.rest.since, pin.at) : fix.at;
   return arrive(
     state,
     { trip, outcome: 'arrived', arrivedAt, travelled },

@@ -1,11 +1,10 @@
 // Brings a departed trip back when the outing was only an errand.
 
-import { metresBetween, pointOf } from '../geo';
+import { metresBetween, NEARBY_M, pointOf } from '../geo';
 import type { Trip } from '../records/trip';
 import type { Whereabouts } from '../records/whereabouts';
 import { latestLeave, patched, placeOf, putTrip, type State } from '../state';
 import { rearmed } from '../trips/create';
-import { NEARBY_M } from '../trips/origin';
 import { startSoonest } from '../trips/queue';
 import { hasSettled, isAccurate, isOutside, surelyFrom } from './whereabouts';
 
@@ -31,10 +30,10 @@ function progressAfter(
 ): Trip['progress'] {
   const start = trip.pin ?? trip.estimate?.from;
   const place = placeOf(state, trip);
-  if (!start || !place || trip.progress === 'nearer') return trip.progress;
+  if (!start || !place || !isAccurate(latest)) return trip.progress;
   const atMost = metresBetween(latest, place) + latest.accuracyM;
   if (metresBetween(start, place) - atMost >= NEARER_M) return 'nearer';
-  return isOutside(latest, start) ? 'away' : trip.progress;
+  return isOutside(latest, start) || trip.progress !== 'none' ? 'away' : 'none';
 }
 
 /** Judges a departed trip by the newest fix. */

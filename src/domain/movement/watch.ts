@@ -1,7 +1,7 @@
 // Which trip is watched for departure, and the pin that it is measured from.
 
 import { LIVE_WINDOW } from '../countdown';
-import { metresBetween, pointOf, type Point } from '../geo';
+import { metresBetween, NEARBY_M, pointOf, type Point } from '../geo';
 import { canAutoEnd } from '../permissions';
 import type { Trip } from '../records/trip';
 import {
@@ -15,8 +15,8 @@ import {
   type State,
 } from '../state';
 import { localDay, MINUTE } from '../time';
-import { NEARBY_M, originsOf, type TripOrigin } from '../trips/origin';
-import { hasSettled, hasStopped, isAccurate } from './whereabouts';
+import { originsOf, type TripOrigin } from '../trips/origin';
+import { hasSettled, hasStopped, isAccurate, isMoving } from './whereabouts';
 
 export const FRESH_FIX = 2 * MINUTE;
 
@@ -77,9 +77,12 @@ function pinFor(
   if (!isSound || now - latest.at > FRESH_FIX) return null;
 
   const leftAt = origin.after?.departedAt ?? Infinity;
+  // Dropping someone off can take less than a full stop.
+  const hasPaused =
+    hasStopped(known) || (latest.at > leftAt && !isMoving(latest));
   const isThere =
     !reached ||
-    (hasStopped(known) && metresBetween(latest, origin) <= NEARBY_M) ||
+    (hasPaused && metresBetween(latest, origin) <= NEARBY_M) ||
     hasSettled(known, leftAt);
   return isThere ? { ...pointOf(latest), at: latest.at, reached } : null;
 }

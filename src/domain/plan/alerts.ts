@@ -13,8 +13,9 @@ const MAX_ALERTS = 63;
 const MAX_ALARMS = 15;
 
 function alertId(trip: Trip, kind: AlertKind, at: number): string {
-  const id = `${trip.id}.${trip.revision}.${kind}`;
-  return kind === 'earlier' ? `${id}.${at}` : id;
+  // One can come several times in a revision, and the other outlasts revisions.
+  const isByTime = kind === 'earlier' || kind === 'checkAddress';
+  return `${trip.id}.${isByTime ? at : trip.revision}.${kind}`;
 }
 
 function testAlerts({ testAlertAt: at }: State, now: number): PlannedAlert[] {
@@ -59,6 +60,7 @@ export function plannedAlerts(
 
 /** A guess from the calendar and an old position must not ring through silence. */
 function deservesAlarm(trip: Trip, at: number): boolean {
+  if (trip.dormant) return false;
   const originAge = at - (trip.estimate?.from?.at ?? at);
   return trip.confirmed || trip.source !== 'calendar' || originAge <= HOUR;
 }

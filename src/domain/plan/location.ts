@@ -8,6 +8,7 @@ import { canAutoEnd } from '../permissions';
 import type { Trip } from '../records/trip';
 import {
   isActive,
+  isInPlay,
   isWaiting,
   latestLeave,
   placeOf,
@@ -38,21 +39,21 @@ export function locationNeed(state: State, situation: Situation): LocationNeed {
 }
 
 function fencesFor(state: State, trip: Trip): Fence[] {
-  const place = placeOf(state, trip);
-  const fences: Fence[] = [];
-  if (trip.pin) {
-    const id = `origin.${trip.id}`;
-    fences.push({ ...pointOf(trip.pin), id, radiusM: ORIGIN_RADIUS_M });
-  }
-  if (place && (trip.pin || !isWaiting(trip))) {
-    const id = `destination.${trip.id}`;
-    fences.push({ ...pointOf(place), id, radiusM: ARRIVAL_RADIUS_M });
-  }
-  return fences;
+  const circles = [
+    ['origin', trip.pin ?? trip.estimate?.from, ORIGIN_RADIUS_M],
+    ['destination', placeOf(state, trip), ARRIVAL_RADIUS_M],
+  ] as const;
+  return circles.flatMap(([name, centre, radiusM]) =>
+    centre ? { ...pointOf(centre), id: `${name}.${trip.id}`, radiusM } : []
+  );
 }
 
+/** The next trip is fenced however far off it is: nothing else wakes an iPhone. */
 export function plannedFences(state: State): Fence[] {
-  return canAutoEnd(state.permissions)
-    ? state.trips.flatMap(trip => fencesFor(state, trip)).slice(0, MAX_FENCES)
-    : [];
+  if (!canAutoEnd(state.permissions)) return [];
+  const next = state.trips.find(trip => isWaiting(trip) && isInPlay(trip));
+  return state.trips
+    .filter(trip => trip === next || trip.state !== 'queued')
+    .flatMap(trip => fencesFor(state, trip))
+    .slice(0, MAX_FENCES);
 }

@@ -33,7 +33,12 @@ export function nextWakeAt(state: State, situation: Situation): number | null {
       // A resting phone sends no fixes, so an errand's end has to be looked for.
       return now < leaveAt ? [...wakes, every(2 * MINUTE)] : wakes;
     }
-    if (trip.addressIssue === 'pending' || trip.failure === 'noOrigin') {
+    // These ask for no traffic, but wait on the network or the phone's position.
+    if (
+      trip.addressIssue === 'pending' ||
+      trip.failure === 'noOrigin' ||
+      trip.dormant === 'there'
+    ) {
       wakes.push(every(leaveAt - now <= LIVE_WINDOW ? 5 * MINUTE : HOUR));
     }
     if (isActive(trip)) wakes.push(trip.arriveBy - LOCK_SCREEN_LEAD);

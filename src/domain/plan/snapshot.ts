@@ -7,6 +7,7 @@ import { clip } from '../format';
 import type { Trip } from '../records/trip';
 import {
   isActive,
+  isInPlay,
   isWaiting,
   nameOf,
   type Situation,
@@ -34,7 +35,7 @@ export function isCalm(state: State, now: number): boolean {
 function snapshotTrip(state: State, trip: Trip, now: number): SnapshotTrip[] {
   const { estimate, leaveAt, arriveBy } = trip;
   if (!estimate || leaveAt === null) return [];
-  if (!isWaiting(trip) || trip.addressIssue) return [];
+  if (!isWaiting(trip) || !isInPlay(trip)) return [];
   return [
     {
       id: trip.id,

@@ -52,6 +52,8 @@ export const tripSchema = z.object({
   confirmed: z.boolean(),
   important: z.boolean(),
   addressIssue: z.enum(['pending', 'notFound', 'area', 'tooFar']).nullable(),
+  /** It needs no journey: the user is `there`, or another trip has it `covered`. */
+  dormant: z.enum(['there', 'covered']).nullable(),
   /** Sorts the queue. It starts as arriveBy, and reordering swaps the values. */
   queueOrder: z.number(),
   routeIndex: z.int().min(0),

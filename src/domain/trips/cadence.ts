@@ -13,11 +13,11 @@ import {
   type State,
 } from '../state';
 import { DAY, HOUR, MINUTE, SECOND } from '../time';
+import { RELOCATED_M } from './likelyStart';
 import type { TripOrigin } from './origin';
 
 /** An origin this far from the last one is another origin. */
 export const ORIGIN_SHIFT_M = 300;
-const RELOCATED_M = 50_000;
 
 /** A last reading, late enough to be fresh and early enough to beat the alert. */
 const LAST_LOOK_LEAD = 10 * SECOND;
@@ -46,6 +46,7 @@ export function staleAt(trip: Trip): number | null {
   if (!trip.estimate) return null;
   const { fetchedAt } = trip.estimate;
   if (trip.failure) return fetchedAt;
+  if (trip.dormant) return trip.arriveBy;
   const missed = plannedTick(trip, fetchedAt, false);
   return tickAfter(missed, latestLeave(trip), false);
 }
@@ -63,8 +64,10 @@ function dueByTime(
 ): number {
   const dayBefore = trip.arriveBy - DAY;
   if (trip.addressIssue) return Math.max(dayBefore, last + HOUR);
-  if (trip.failure === 'busy') return last + MINUTE;
+  if (trip.failure === 'busy' && trip.attempts.length === 1)
+    return last + MINUTE;
   if (trip.failure && trip.failure !== 'noRoute') return tick;
+  if (trip.dormant) return Infinity;
   const lastLook = latestLeave(trip) - LAST_LOOK_LEAD;
   return Math.min(
     plannedTick(trip, last, onScreen),

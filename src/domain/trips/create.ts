@@ -30,6 +30,7 @@ export function createTrip(
     confirmed: false,
     important: false,
     addressIssue: null,
+    dormant: null,
     queueOrder: fields.arriveBy,
     bufferOverrideMin: null,
     createdAt: now,

@@ -8,8 +8,9 @@ import type { Mode } from '../records/fields';
 import type { Trip } from '../records/trip';
 import { isWaiting, mapTrips, type State } from '../state';
 import { isProAt } from '../tier';
-import { MINUTE } from '../time';
+import { MINUTE, SECOND } from '../time';
 import { ORIGIN_SHIFT_M } from './cadence';
+import { rearmed } from './create';
 import type { TripOrigin } from './origin';
 
 /** Nearer than this, the roads as they are beat a prediction. */
@@ -87,6 +88,24 @@ function estimateFrom(
   };
 }
 
+/** Leave-now was timed from a place that the user turns out not to start from. */
+function wasFalseAlarm(
+  { alerts, askedFrom, estimate }: Trip,
+  { askedAt, origin, target }: TrafficQuestion,
+  route: Route
+): boolean {
+  if (!alerts.leaveNow?.fired || !estimate?.from) return false;
+  const hasOnlySetOff =
+    askedFrom?.isPhone &&
+    origin.kind === 'phone' &&
+    alerts.leaveNow.at - estimate.from.at <= LEAVING_SOON;
+  return (
+    !hasOnlySetOff &&
+    metresBetween(estimate.from, origin) > ORIGIN_SHIFT_M &&
+    target - route.travelSec * SECOND - askedAt > LEAVING_SOON
+  );
+}
+
 /** A failure keeps the last estimate. */
 export function withReply(
   trip: Trip,
@@ -107,7 +126,7 @@ export function withReply(
   const lostAlternate =
     trip.routeIndex > 0 && (!question.along || answer.replanned === true);
   return {
-    ...asked,
+    ...(wasFalseAlarm(trip, question, answer) ? rearmed(asked) : asked),
     failure: null,
     estimate: estimateFrom(
       lostAlternate ? null : trip.estimate,

@@ -3,6 +3,7 @@
 import type { TripResult } from '../records/result';
 import type { Trip } from '../records/trip';
 import {
+  isInPlay,
   isWaiting,
   nameOf,
   placeOf,
@@ -14,6 +15,7 @@ import { HOUR, localDay, MINUTE, weekdayOf, type Zone } from '../time';
 import { trafficMinCaught } from './estimate';
 import { learnFromArrival } from './learned';
 import { dropTrips } from './queue';
+import { isAtSite } from './reach';
 import { markSpent } from './spent';
 
 const ARRIVAL_GRACE = 2 * HOUR;
@@ -106,11 +108,13 @@ export function expireTrips(state: State, situation: Situation): State {
   const seenUpTo = Math.min(situation.now, situation.caughtUpTo);
   const expired = state.trips.filter(trip => deadlineOf(trip) < seenUpTo);
   const recorded = expired
-    // A trip that could not be planned was not the user's to miss.
-    .filter(trip => trip.addressIssue === null)
+    // A trip that was set aside was not the user's to miss.
+    .filter(trip => isInPlay(trip) || !isWaiting(trip))
     .reduce((next, trip) => {
       const travelled = !isWaiting(trip);
-      const outcome = travelled ? 'noArrival' : 'missed';
+      // With auto-end off, the origin has followed the phone there.
+      const gotThere = isAtSite(state, trip, trip.estimate?.from);
+      const outcome = travelled || gotThere ? 'noArrival' : 'missed';
       return recordEnding(
         next,
         { trip, outcome, arrivedAt: null, travelled },

@@ -1,12 +1,6 @@
 // Where each trip starts: a typed address, the trip before it, or the phone.
 
-import {
-  metresBetween,
-  pointOf,
-  type Fix,
-  type Point,
-  type Spot,
-} from '../geo';
+import { pointOf, type Fix, type Point, type Spot } from '../geo';
 import { LIVE_WINDOW } from '../countdown';
 import type { Trip } from '../records/trip';
 import {
@@ -18,9 +12,7 @@ import {
 } from '../state';
 import { localDay } from '../time';
 import type { Origin } from '../view';
-
-/** Within this of a place, the phone counts as being there. */
-export const NEARBY_M = 500;
+import { startGuesser } from './likelyStart';
 
 export interface TripOrigin extends Origin {
   /** When the phone was last seen there. Null if that does not matter. */
@@ -52,6 +44,17 @@ export function searchBias(state: State, situation: Situation): Point | null {
   return near && pointOf(near);
 }
 
+/** Of two trips that cannot both be made, neither follows the other. */
+function isAlternativeTo(before: Trip, { arriveBy }: Trip): boolean {
+  const isOnlyInvited = isWaiting(before) && !before.confirmed;
+  return (
+    arriveBy === before.arriveBy ||
+    (isOnlyInvited &&
+      arriveBy > before.arriveBy &&
+      arriveBy < (before.event?.endsAt ?? 0))
+  );
+}
+
 export function originsOf(
   state: State,
   situation: Situation
@@ -59,27 +62,26 @@ export function originsOf(
   const { now, zone } = situation;
   const position = phonePosition(state, situation);
   const today = localDay(now, zone);
-  const isTravelling = !state.trips.every(isWaiting);
+  const likelyStart = position && startGuesser(state, position);
 
   function unchained(trip: Trip, day: number): TripOrigin | null {
     const { startAddress } = state.settings;
-    if (!position) return startAddress && named(startAddress, 'startAddress');
-
-    // Tomorrow's commute must not be timed from the office or from halfway
-    // there: an iPhone may not run again before its alert is due.
-    const place = placeOf(state, trip);
-    const isElsewhereForNow =
-      day > today &&
-      latestLeave(trip) - now > LIVE_WINDOW &&
-      (isTravelling ||
-        (place !== null && metresBetween(position, place) <= NEARBY_M));
-    const from =
-      trip.pin ?? ((isElsewhereForNow && trip.estimate?.from) || position);
+    const isLater = day > today && latestLeave(trip) - now > LIVE_WINDOW;
+    if (
+      !likelyStart ||
+      (day > today && state.permissions.location !== 'granted')
+    ) {
+      return startAddress && named(startAddress, 'startAddress');
+    }
+    const { lat, lon, at } =
+      trip.pin ?? (isLater ? likelyStart(trip) : position);
+    const seenAt = trip.pin ? position.at : at;
     return {
-      ...pointOf(from),
+      lat,
+      lon,
       name: 'Current location',
       kind: 'phone',
-      seenAt: trip.pin ? position.at : from.at,
+      seenAt,
       after: null,
     };
   }
@@ -89,18 +91,22 @@ export function originsOf(
   for (const trip of state.trips) {
     const day = localDay(trip.arriveBy, zone);
     const last = lastOfDay.get(day);
-    // Of two trips due at one time only one is made, so neither follows the other.
     const after =
-      (last?.trip.arriveBy === trip.arriveBy ? last.after : last?.trip) ?? null;
+      (last && isAlternativeTo(last.trip, trip) ? last.after : last?.trip) ??
+      null;
     const previousPlace = after && placeOf(state, after);
     if (trip.origin) {
       origins.set(trip.id, named(trip.origin, 'typed'));
     } else if (previousPlace) {
       // Once the phone has settled, that is where the trip really starts.
-      const settled = trip.pin?.reached ? pointOf(trip.pin) : {};
+      const { lat, lon } = trip.pin?.reached ? trip.pin : previousPlace;
+      const { name } = previousPlace;
       origins.set(trip.id, {
-        ...named(previousPlace, 'chained'),
-        ...settled,
+        lat,
+        lon,
+        name,
+        kind: 'chained',
+        seenAt: null,
         after,
       });
     } else {

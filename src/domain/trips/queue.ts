@@ -3,6 +3,7 @@
 import type { Trip } from '../records/trip';
 import {
   isActive,
+  isInPlay,
   isWaiting,
   latestLeave,
   mapTrips,
@@ -17,7 +18,7 @@ import { HOUR } from '../time';
 export const SELF_START_LEAD = HOUR;
 
 function canStart(trip: Trip): boolean {
-  return trip.state === 'queued' && trip.addressIssue === null;
+  return trip.state === 'queued' && isInPlay(trip);
 }
 
 function activate(state: State, chosen: Trip | undefined): State {
@@ -35,9 +36,7 @@ export function startSoonest(
   state: State,
   isCandidate: (trip: Trip) => boolean
 ): State {
-  let soonest = state.trips.find(
-    trip => isActive(trip) && trip.addressIssue === null
-  );
+  let soonest = state.trips.find(trip => isActive(trip) && isInPlay(trip));
   for (const trip of state.trips) {
     if (!canStart(trip) || !isCandidate(trip)) continue;
     if (!soonest || latestLeave(trip) < latestLeave(soonest)) soonest = trip;

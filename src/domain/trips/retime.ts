@@ -4,48 +4,18 @@
 import { bookAlerts, isCommitted, markFired } from '../alerts/bookings';
 import { keywordMatcher } from '../calendar/keywords';
 import { leaveAtFor } from '../countdown';
-import { metresBetween } from '../geo';
 import type { Trip } from '../records/trip';
 import {
   isWaiting,
   mapTrips,
   patched,
-  placeOf,
   type Situation,
   type State,
 } from '../state';
 import { isProAt } from '../tier';
 import { bufferFor } from './buffer';
-import { originsOf, type TripOrigin } from './origin';
-
-const TOO_FAR_SEC = 5 * 3600;
-/** No road covers this in five hours, which tells the same while offline. */
-const TOO_FAR_M = 650_000;
-
-/** Nobody is driving to an event like that, unless they said so. */
-function isTooFar(
-  state: State,
-  trip: Trip,
-  origin: TripOrigin | null
-): boolean {
-  const place = placeOf(state, trip);
-  if (trip.confirmed || !place) return false;
-  return (
-    (trip.estimate
-      ? trip.estimate.travelSec > TOO_FAR_SEC
-      : trip.failure === 'noRoute') ||
-    (origin !== null && metresBetween(origin, place) > TOO_FAR_M)
-  );
-}
-
-function withReach(state: State, trip: Trip, origin: TripOrigin | null): Trip {
-  const otherIssue = trip.addressIssue === 'tooFar' ? null : trip.addressIssue;
-  const reach = patched(trip, {
-    addressIssue: isTooFar(state, trip, origin) ? 'tooFar' : otherIssue,
-  });
-  if (!origin) return patched(reach, { failure: 'noOrigin', askedFrom: null });
-  return trip.failure === 'noOrigin' ? { ...reach, failure: null } : reach;
-}
+import { originsOf } from './origin';
+import { reachMarker } from './reach';
 
 function withLeaveAt(state: State, trip: Trip, situation: Situation): Trip {
   const buffer = bufferFor(state, trip, situation);
@@ -66,6 +36,7 @@ function withLeaveAt(state: State, trip: Trip, situation: Situation): Trip {
 
 export function retimeTrips(state: State, situation: Situation): State {
   const origins = originsOf(state, situation);
+  const withReach = reachMarker(state);
   const isImportant = keywordMatcher(
     isProAt(state.entitlement, situation.now)
       ? state.settings.meetingKeywords
@@ -76,7 +47,7 @@ export function retimeTrips(state: State, situation: Situation): State {
     if (isWaiting(trip)) {
       const important = trip.event !== null && isImportant(trip.event.title);
       trip = patched(trip, { important });
-      trip = withReach(state, trip, origins.get(trip.id) ?? null);
+      trip = withReach(trip, origins.get(trip.id) ?? null);
       trip = withLeaveAt(state, trip, situation);
     }
     return bookAlerts(state, trip, situation);

@@ -2,7 +2,7 @@
 
 import type { Forecast } from '../records/estimate';
 import type { Trip } from '../records/trip';
-import { isActive, isWaiting, type State } from '../state';
+import { isActive, isInPlay, isWaiting, type State } from '../state';
 import { isProAt } from '../tier';
 import { DAY, HOUR } from '../time';
 
@@ -37,7 +37,7 @@ export function usesWeather(state: State, now: number): boolean {
 export function wantsForecast(trip: Trip, now: number): boolean {
   return (
     isWaiting(trip) &&
-    trip.addressIssue === null &&
+    isInPlay(trip) &&
     trip.arriveBy - now <= (isActive(trip) ? 6 * DAY : DAY)
   );
 }

@@ -2,6 +2,7 @@
 
 import {
   draftSchemaAt,
+  eventStamp,
   typedTravelMinSchema,
   type TripDraft,
 } from '../../domain/draft';
@@ -116,6 +117,14 @@ export function planningCommands(core: Core, lanes: Lanes): PlanningCommands {
         const { now } = situation;
         const complete = checked(draftSchemaAt(now), draft);
         const before = state.trips.find(({ id }) => id === draft.id);
+        if (
+          draft.openedOn !== undefined &&
+          draft.openedOn !== eventStamp(requireTrip(state, draft.id))
+        ) {
+          throw new CommandError(
+            'The event has changed in your calendar. Open the trip again.'
+          );
+        }
         if (before && !isWaiting(before)) {
           throw new CommandError('You have already left for this trip.');
         }

@@ -20,12 +20,12 @@ import { checked, requirePro } from './guards';
 
 export function tripCommands(core: Core, lanes: Lanes): TripCommands {
   return {
-    refresh() {
+    async refresh() {
       lanes.forecasts.refreshNow();
       lanes.calendar.retryLookups();
       void lanes.calendar.events.run();
-      void lanes.fixes.position.run();
-      return lanes.traffic.refreshNow();
+      await lanes.fixes.position.run();
+      await lanes.traffic.refreshNow();
     },
 
     typeTravelMinutes: (tripId, minutes) =>

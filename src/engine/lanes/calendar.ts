@@ -5,6 +5,7 @@ import {
   textsToLookUp,
   type Finding,
 } from '../../domain/calendar/destinations';
+import { readLocations, type Readings } from '../../domain/calendar/readings';
 import {
   CALENDAR_WINDOW,
   chosenCalendars,
@@ -27,6 +28,7 @@ export interface Calendar {
 export function createCalendar(core: Core): Calendar {
   const { calendar, clock, routing } = core.services;
   const askedAt = new Map<string, number>();
+  let readings: Readings | null = null;
 
   const events = createLane(clock, async () => {
     const state = core.state();
@@ -40,9 +42,14 @@ export function createCalendar(core: Core): Calendar {
       .catch(() => null);
     core.report({ calendarUnreadable: read === null });
     if (!read) return;
-    await core.observe((latest, situation) =>
-      syncCalendar(latest, { calendarIds, from, events: read }, situation)
-    );
+    await core.observe((latest, situation) => {
+      readings = readLocations(latest, read, readings);
+      return syncCalendar(
+        latest,
+        { calendarIds, from, events: read, readings },
+        situation
+      );
+    });
   });
 
   async function lookUp(text: string): Promise<Finding[]> {

@@ -32,7 +32,7 @@ export function createLanes(core: Core): Lanes {
   const notifications = createNotifications(core);
   const permissions = createPermissionsLane(core);
   const surfaces = createSurfaces(core);
-  const traffic = createTraffic(core);
+  const traffic = createTraffic(core, fixes.isLocating);
 
   const followers = [
     notifications.lane,
@@ -82,13 +82,13 @@ export function createLanes(core: Core): Lanes {
       notifications.rebookAll();
       surfaces.resend();
     }
-    followers.forEach(lane => void lane.run());
     if (hasNewPermissions || seen.settings !== before.settings) {
       void calendar.events.run();
     }
     if (seen.trips.length > (hasNewPermissions ? 0 : before.trips.length)) {
       void fixes.position.run();
     }
+    followers.forEach(lane => void lane.run());
   }
 
   async function wake(reason: WakeReason | 'launch'): Promise<void> {

@@ -4,9 +4,12 @@ import type { Fix } from '../../domain/geo';
 import { applyFixes } from '../../domain/movement/applyFixes';
 import { FRESH_FIX } from '../../domain/movement/watch';
 import { locationNeed } from '../../domain/plan/location';
+import { SECOND } from '../../domain/time';
 import { deadlineOf } from '../../domain/trips/finish';
 import type { Core } from '../core';
 import { createLane, type Lane } from './lane';
+
+const FIX_PATIENCE = 10 * SECOND;
 
 export interface Fixes {
   /** Takes the fixes that native code has stored. */
@@ -16,6 +19,8 @@ export interface Fixes {
   /** Matches the on-screen watch to what the trips need. */
   watch: Lane;
   receive(fix: Fix): Promise<void>;
+  /** A fix has been asked for and may still come. */
+  isLocating(): boolean;
 }
 
 export function createFixes(core: Core): Fixes {
@@ -24,6 +29,7 @@ export function createFixes(core: Core): Fixes {
     core.observe((state, situation) => applyFixes(state, fixes, situation));
   const waiting: Fix[] = [];
   let unansweredSince: number | null = null;
+  let locatingSince: number | null = null;
 
   async function catchUp(instant: number): Promise<void> {
     core.markCaughtUp(instant);
@@ -60,8 +66,11 @@ export function createFixes(core: Core): Fixes {
     const { permissions, whereabouts } = core.state();
     const age = Math.abs(clock.now() - (whereabouts?.trusted.at ?? 0));
     if (permissions.location !== 'granted' || age < FRESH_FIX) return;
-    const fix = await location.current();
+    locatingSince ??= clock.now();
+    const fix = await location.current().catch(() => null);
     if (fix) await receive(fix);
+    locatingSince = null;
+    await core.observe();
   });
 
   const watch = createLane(clock, async () => {
@@ -71,5 +80,9 @@ export function createFixes(core: Core): Fixes {
     );
   });
 
-  return { backlog, position, watch, receive };
+  const isLocating = (): boolean =>
+    locatingSince !== null &&
+    Math.abs(clock.now() - locatingSince) < FIX_PATIENCE;
+
+  return { backlog, position, watch, receive, isLocating };
 }

@@ -88,7 +88,10 @@ export function createNotifications(core: Core): Notifications {
       id =>
         known.has(id) || booked.has(id) || pending.has(id) || delivered.has(id)
     );
-    if (handedOver.some(id => !known.has(id))) {
+    if (
+      handedOver.length !== known.size ||
+      handedOver.some(id => !known.has(id))
+    ) {
       await core.observe(state => patched(state, { handedOver }));
     }
   }

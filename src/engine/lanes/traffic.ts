@@ -23,7 +23,7 @@ export interface Traffic {
   refreshNow(): Promise<void>;
 }
 
-export function createTraffic(core: Core): Traffic {
+export function createTraffic(core: Core, isLocating: () => boolean): Traffic {
   const { clock, routing } = core.services;
   const hurried = new Set<string>();
 
@@ -36,6 +36,8 @@ export function createTraffic(core: Core): Traffic {
     return own.flatMap(trip => {
       const origin = origins.get(trip.id);
       const place = placeOf(state, trip);
+      // Timed from an old position, a trip could ring at once for nothing.
+      if (origin?.kind === 'phone' && !trip.pin && isLocating()) return [];
       const isDue =
         hurried.has(trip.id) ||
         refreshDueAt(state, trip, origin, situation) <= situation.now;
