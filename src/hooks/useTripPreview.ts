@@ -7,7 +7,7 @@ import type { TripDraft } from '../domain/draft';
 import type { TripPreview } from '../domain/view';
 import { explain } from './useCommand';
 
-export type PreviewState =
+type PreviewState =
   | { status: 'loading' }
   | { status: 'ready'; preview: TripPreview }
   | { status: 'refused'; reason: string };

@@ -90,6 +90,31 @@ test('a slow forecast holds nothing up, and adds its minutes when it comes', asy
   });
 });
 
+test('dragging the sheet presses nothing on it', async ({
+  preview,
+  app,
+  page,
+}) => {
+  await preview.start();
+  await openMapTo(app, 'Office');
+  async function drag(name: RegExp, toY: number) {
+    await button(app, name).hover();
+    await page.mouse.down();
+    await page.mouse.move(195, toY, { steps: 20 });
+    await page.mouse.up();
+  }
+
+  await drag(/^Alternate routes/, 250);
+  await expect(app.getByRole('group', { name: 'Timeline' })).toBeInViewport({
+    ratio: 1,
+  });
+  await drag(/^Show more/, 580);
+  await expect(
+    app.getByRole('group', { name: 'Timeline' })
+  ).not.toBeInViewport();
+  await expect(shown(app, 'Leave at 08:35')).toBeInViewport();
+});
+
 for (const [minutes, warning] of [
   [58, "You're already into your buffer"],
   [70, "It's too late to be on time"],

@@ -45,7 +45,7 @@ test('declining everything prompts for nothing, and each banner leads to its fix
     /^Know when/,
     /^Where do you/,
     /^Stop watching/,
-    /^Let your calendar/,
+    /^Use your calendar/,
   ]) {
     await expect(shown(app, title)).toBeVisible();
     await button(app, 'Not now').click();

@@ -60,7 +60,7 @@ export const PROMPTS: Record<PermissionStep, Prompt> = {
     icon: CalendarDays,
     tint: 'action',
     minutes: 60,
-    title: 'Let your calendar start it',
+    title: 'Use your calendar',
     message:
       'Events with an address become countdowns by themselves. Only the address is looked up; everything else stays on your phone.',
     allowLabel: 'Allow calendar',

@@ -4,10 +4,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
-import {
-  configureReanimatedLogger,
-  ReanimatedLogLevel,
-} from 'react-native-reanimated';
 import App from '../../../App';
 import type { PhoneOptions } from '../../../dev/phone/types';
 import { createVirtualPhone } from '../../../dev/phone/virtualPhone';
@@ -22,6 +18,10 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default
 );
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
 jest.mock('react-native-maps', () => {
   const { createElement, useImperativeHandle } = jest.requireActual('react');
   function MapView({ ref, ...props }: { ref: unknown }) {
@@ -35,9 +35,6 @@ jest.mock('react-native-maps', () => {
     Polyline: 'Polyline',
   };
 });
-
-// The bottom sheet passes dependency lists, each of which draws a warning.
-configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 // With a cold cache, the first render compiles most of React Native.
 jest.setTimeout(240_000);
