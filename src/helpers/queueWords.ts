@@ -13,7 +13,7 @@ import type { Tint } from '../theme/theme';
 import { FAILURE_WORDS, staleLabel } from './freshness';
 import { MONDAY_FIRST } from './week';
 
-export interface TripNote {
+interface TripNote {
   label: string;
   cause?: string;
   tint: Tint;

@@ -35,12 +35,15 @@ export default function TripCard({ row }: Props): ReactElement {
     formatMoment(trip.arriveBy, now, zone)
   );
   const actions = [...changes, removal];
-  const touchedAtX = useRef(0);
+  const touchedAtX = useRef<number | null>(null);
 
-  function handlePress({ nativeEvent }: GestureResponderEvent): void {
+  function handlePress({
+    nativeEvent: { pageX },
+  }: GestureResponderEvent): void {
     // The card follows a swipe, so the finger never leaves it.
-    if (Math.abs(nativeEvent.pageX - touchedAtX.current) > TAP_SLOP) return;
-    navigation.navigate('MapConfirmation', { tripId: trip.id });
+    const isSwipe = Math.abs(pageX - (touchedAtX.current ?? pageX)) > TAP_SLOP;
+    touchedAtX.current = null;
+    if (!isSwipe) navigation.navigate('MapConfirmation', { tripId: trip.id });
   }
 
   return (

@@ -58,7 +58,9 @@ export default function CalendarSettings(): ReactElement {
       {permission === 'granted' && (
         <SettingsRow
           label="Calendars"
-          value={calendarIds ? `${calendarIds.length || 'None'} chosen` : 'All'}
+          detail={
+            calendarIds ? `${calendarIds.length || 'None'} chosen` : 'All'
+          }
           onPress={() => navigation.navigate('Calendars')}
         />
       )}

@@ -44,8 +44,7 @@ export default function TripSettings(): ReactElement {
       />
       <SettingsRow
         label="Start address"
-        detail="Used when your location isn't known."
-        value={settings.startAddress?.name ?? 'Not set'}
+        detail={`${settings.startAddress?.name ?? 'Not set'} · Used when your location isn't known.`}
         onPress={() => navigation.navigate('StartAddress')}
       />
       <PaidRow
