@@ -1,6 +1,7 @@
 <?xml version="1.0" encoding="utf-8"?>
 <!-- Any widget, while there is no trip. -->
 <LinearLayout xmlns:android="http://schemas.android.com/apk/res/android"
+    xmlns:tools="http://schemas.android.com/tools"
     android:id="@android:id/background"
     style="@style/WidgetFrame"
     android:layout_width="match_parent"
@@ -15,7 +16,8 @@
         android:layout_height="36dp"
         android:importantForAccessibility="no"
         android:src="@drawable/ic_notification"
-        android:tint="@color/action" />
+        android:tint="@color/action"
+        tools:ignore="UseAppTint" />
 
     <TextView style="@style/WidgetText.Title" android:layout_marginTop="4dp" android:text="@string/widget_no_trip" />
 

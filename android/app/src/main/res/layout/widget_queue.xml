@@ -1,6 +1,7 @@
 <?xml version="1.0" encoding="utf-8"?>
 <!-- The widget of upcoming trips. -->
 <LinearLayout xmlns:android="http://schemas.android.com/apk/res/android"
+    xmlns:tools="http://schemas.android.com/tools"
     android:id="@android:id/background"
     style="@style/WidgetFrame"
     android:layout_width="match_parent"
@@ -20,7 +21,8 @@
             android:layout_height="22dp"
             android:importantForAccessibility="no"
             android:src="@drawable/ic_notification"
-            android:tint="@color/action" />
+            android:tint="@color/action"
+            tools:ignore="UseAppTint" />
 
         <TextView style="@style/WidgetText.Label" android:layout_marginStart="8dp" android:text="@string/widget_queue" />
     </LinearLayout>
