@@ -1,6 +1,7 @@
 // The History tab: its rate, filter, deletion and states.
 
 import type { Locator } from '@playwright/test';
+import { HISTORY_PREFIX } from '../../src/storage/format';
 import { expect, test } from '../support/preview';
 import { AWKWARD_NAME } from '../unit/history/results';
 import { FIVE_TRIPS, openHistory } from './historyFixtures';
@@ -54,10 +55,14 @@ test('a swipe deletes a trip, and Undo puts it back', async ({
 }) => {
   await openHistory(preview, FIVE_TRIPS);
   await app.getByText('3 min late').hover();
-  const { y } = (await app.getByText('3 min late').boundingBox())!;
-  await page.mouse.down();
-  await page.mouse.move(150, y, { steps: 12 });
-  await page.mouse.up();
+  const { x, y } = (await app.getByText('3 min late').boundingBox())!;
+  const input = await page.context().newCDPSession(page);
+  await input.send('Input.synthesizeScrollGesture', {
+    x,
+    y,
+    xDistance: -140,
+    gestureSourceType: 'touch',
+  });
   await app.getByRole('button', { name: 'Delete', exact: true }).click();
   await expect(rowsOf(app)).toHaveCount(4);
   await expect(app.getByText('100%')).toBeVisible();
@@ -98,16 +103,23 @@ test('a failed load is not shown as empty, and can be tried again', async ({
   app,
 }) => {
   await openHistory(preview, FIVE_TRIPS);
-  await preview.phone(async phone => {
-    await phone.launch();
-    phone.faults.fail('storage', new Error('Unreadable'), { after: 1000 });
-  });
+  await preview.phone((phone, prefix) => {
+    const { storage, clock } = phone;
+    const getMany = storage.getMany.bind(storage);
+    const mendedAt = phone.now + 60_000;
+    storage.getMany = async keys => {
+      const isHistory = keys.some(key => key.startsWith(prefix));
+      if (!isHistory || phone.now >= mendedAt) return getMany(keys);
+      await clock.sleep(1000);
+      throw new Error('Unreadable');
+    };
+    return phone.launch();
+  }, HISTORY_PREFIX);
   await preview.openTab('History');
   await expect(app.getByText('Opening your history')).toBeVisible();
-  await preview.phone(phone => phone.advance(1000));
+  await preview.advanceMinutes(1);
   await expect(app.getByText("Your history couldn't be opened")).toBeVisible();
 
-  await preview.phone(phone => phone.faults.clear());
   await app.getByRole('button', { name: 'Try again' }).click();
   await expect(rowsOf(app)).toHaveCount(5);
 });

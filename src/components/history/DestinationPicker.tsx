@@ -58,6 +58,7 @@ export default function DestinationPicker({
       </View>
       <LongList
         data={matches}
+        initialNumToRender={10}
         keyExtractor={destination => destination.placeId}
         ListEmptyComponent={
           <AppText color="secondary" centered style={styles.none}>

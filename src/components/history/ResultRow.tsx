@@ -1,7 +1,12 @@
 // One finished trip. A swipe offers Delete, and so does a tap, with its details.
 
-import { memo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { memo, useDeferredValue, type ReactElement } from 'react';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type AccessibilityProps,
+} from 'react-native';
 import { useDialog } from '../../context/DialogContext';
 import { useTheme } from '../../context/ThemeContext';
 import { verdictOf } from '../../domain/history/tally';
@@ -31,6 +36,8 @@ function ResultRow({ result, uses24Hour, onDelete }: Props): ReactElement {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
   const ask = useDialog();
+  // The gesture costs more to mount than the row, so it follows the first paint.
+  const canSwipe = useDeferredValue(true, false);
   const handleDelete = (): void => onDelete(result);
 
   function handlePress(): void {
@@ -48,32 +55,28 @@ function ResultRow({ result, uses24Hour, onDelete }: Props): ReactElement {
     });
   }
 
-  return (
-    <SwipeRow onDelete={handleDelete}>
-      {deleteAction => (
-        <Touchable
-          style={[styles.row, { borderColor: colors.border }]}
-          onPress={handlePress}
-          {...deleteAction}
-        >
-          <View
-            style={[styles.words, { flexBasis: MIN_WORDS_WIDTH * fontScale }]}
-          >
-            <AppText variant="strong" numberOfLines={2}>
-              {result.placeName}
-            </AppText>
-            <AppText variant="caption" color="secondary">
-              {describeDue(result, uses24Hour)}
-            </AppText>
-          </View>
-          <Badge
-            label={describeResult(result)}
-            tint={VERDICT_TINTS[verdictOf(result)]}
-          />
-        </Touchable>
-      )}
-    </SwipeRow>
+  const row = (deleteAction?: AccessibilityProps): ReactElement => (
+    <Touchable
+      style={[styles.row, { borderColor: colors.border }]}
+      onPress={handlePress}
+      {...deleteAction}
+    >
+      <View style={[styles.words, { flexBasis: MIN_WORDS_WIDTH * fontScale }]}>
+        <AppText variant="strong" numberOfLines={2}>
+          {result.placeName}
+        </AppText>
+        <AppText variant="caption" color="secondary">
+          {describeDue(result, uses24Hour)}
+        </AppText>
+      </View>
+      <Badge
+        label={describeResult(result)}
+        tint={VERDICT_TINTS[verdictOf(result)]}
+      />
+    </Touchable>
   );
+
+  return canSwipe ? <SwipeRow onDelete={handleDelete}>{row}</SwipeRow> : row();
 }
 
 export default memo(ResultRow);
