@@ -6,7 +6,7 @@ import { never, type Call, type ServiceName } from './intercept';
 import type { FakeClock } from './standIns/fakeClock';
 
 /** A service, as 'weather', or one call, as 'storage.setMany'. */
-export type FaultTarget = {
+type FaultTarget = {
   [Name in ServiceName]: Name | `${Name}.${keyof Services[Name] & string}`;
 }[ServiceName];
 

@@ -27,7 +27,7 @@ export interface RouteRequest extends RouteOptions {
   arriveBy: number;
 }
 
-export type Share =
+type Share =
   | { kind: 'message'; text: string }
   | ({ kind: 'file' } & TextFile)
   | { kind: 'pdf'; name: string; html: string };

@@ -6,9 +6,18 @@ import { SECOND } from '../../src/domain/time';
 import { createTomTomRouting } from '../../src/services/routing/tomTom';
 import { createOpenMeteoWeather } from '../../src/services/weather/openMeteo';
 import type { PhoneOptions } from '../phone/types';
-import { createVirtualPhone } from '../phone/virtualPhone';
+import { createVirtualPhone, type VirtualPhone } from '../phone/virtualPhone';
 import { withDownloads } from './downloads';
 import { loadPreview, savePreview, type Choices } from './savedPreview';
+
+declare global {
+  interface Window {
+    /** For tests and the console. It is set once the app has started. */
+    phone: VirtualPhone;
+    /** A test sets this before the page loads, to start paused at a fixed time. */
+    phoneOptions?: PhoneOptions;
+  }
+}
 
 const FREE_WEATHER_URL = 'https://api.open-meteo.com';
 const BEAT = SECOND / 2;

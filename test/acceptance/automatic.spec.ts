@@ -60,3 +60,17 @@ test('alerts follow an event that is moved, declined or deleted', async ({
   await user.press('Decline');
   await expect(user.booked).toHaveCount(0);
 });
+
+test('walking away ends the countdown, and coming back resumes it', async ({
+  preview,
+  user,
+}) => {
+  await preview.start({ trip: true });
+  await user.press('Walk away');
+  await user.passMinutes(5);
+  await user.sees('On your way to Office');
+
+  await user.press('Back home');
+  await user.passMinutes(3);
+  await expect(user.countdown).toHaveText('27 min');
+});

@@ -75,8 +75,8 @@ class Steps {
   async press(name: string, times = 1) {
     for (let count = 0; count < times; count++) {
       await this.panel.getByRole('button', { name, exact: true }).click();
+      await this.#preview.advanceMinutes(0);
     }
-    await this.#preview.advanceMinutes(0);
   }
 
   async passMinutes(minutes: number) {

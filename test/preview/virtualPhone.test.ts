@@ -139,6 +139,19 @@ test('a late answer comes on the virtual clock', async () => {
   expect(await answeredAt).toBe(START_TIME + 5 * SECOND);
 });
 
+test('time waits for a real adapter', async () => {
+  const route = { travelSec: 1800, distanceM: null, polyline: '' };
+  const phone = await phoneWithTrip();
+  phone.use({
+    routing: {
+      geocode: async () => [],
+      route: () => new Promise(resolve => setTimeout(resolve, 20, [route])),
+    },
+  });
+  await phone.advance(2 * MINUTE);
+  expect(phone.view.active?.leaveAt).toBe(START_TIME + 25 * MINUTE);
+});
+
 test('a saved phone carries on where it was', async () => {
   const before = await phoneWithTrip({
     platform: 'android',

@@ -17,7 +17,7 @@ import { WALKING_MPS } from '../world/movement';
 import { HOME, placeFor, streetLines } from '../world/town';
 import { travelSecAt, type TrafficSeries } from '../world/traffic';
 
-export const DEFAULT_DRIVE_SEC = 20 * 60;
+const DEFAULT_DRIVE_SEC = 20 * 60;
 
 /** How much longer each alternate takes than the route before it. */
 const ALTERNATE_SHARE = 0.15;

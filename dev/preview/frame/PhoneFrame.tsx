@@ -5,7 +5,7 @@ import Plane from 'lucide-react-native/icons/plane';
 import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactElement } from 'react';
 import { formatClock } from '../../../src/domain/format';
-import { MINUTE } from '../../../src/domain/time';
+import type { Alert } from '../../phone/log';
 import { phone } from '../previewPhone';
 import './frame.css';
 import LockedScreen from './LockedScreen';
@@ -14,8 +14,14 @@ import RunningApp from './RunningApp';
 import SettingsPage from './SettingsPage';
 import './system.css';
 
-// Long enough to show an alert that a step of the clock has passed over.
-const BANNER_AGE = 10 * MINUTE;
+const firedBeforeLoad = phone.log.alerts.at(-1);
+
+/** The latest alert drops in once: not again after a reload, or once withdrawn. */
+function bannerAlert(): Alert | undefined {
+  const latest = phone.log.alerts.at(-1);
+  if (latest === firedBeforeLoad) return undefined;
+  return phone.notifications.shown.find(alert => alert === latest);
+}
 
 function barScheme(): string | undefined {
   if (!phone.lifecycle.isOnScreen()) return 'dark';
@@ -24,9 +30,9 @@ function barScheme(): string | undefined {
 }
 
 export default function PhoneFrame(): ReactElement {
-  const { app, clock, faults, notifications, now, permissions } = phone;
+  const { app, clock, faults, now, permissions } = phone;
   const isOnScreen = phone.lifecycle.isOnScreen();
-  const alert = notifications.shown.findLast(({ at }) => now - at < BANNER_AGE);
+  const alert = bannerAlert();
   const Network = faults.airplaneMode ? Plane : Wifi;
 
   return (
@@ -43,7 +49,7 @@ export default function PhoneFrame(): ReactElement {
           <BatteryFull size={20} color="currentColor" />
         </span>
       </div>
-      {isOnScreen && alert && (
+      {alert && (
         <div
           key={alert.id}
           className="banner"

@@ -55,6 +55,10 @@
   filter: drop-shadow(0 6px 16px #00000040);
   pointer-events: none;
   animation: drop-in 6s;
+
+  .locked ~ & {
+    visibility: hidden;
+  }
 }
 
 @keyframes drop-in {
