@@ -7,13 +7,11 @@ test('the countdown follows a rush hour and a loaded file', async ({
   user,
 }) => {
   const load = (text: string) =>
-    user.panel
-      .getByLabel('Load a file')
-      .setInputFiles({
-        name: 'commute.csv',
-        mimeType: 'text/csv',
-        buffer: Buffer.from(text),
-      });
+    user.panel.getByLabel('Load a file').setInputFiles({
+      name: 'commute.csv',
+      mimeType: 'text/csv',
+      buffer: Buffer.from(text),
+    });
   await preview.start({ trip: true });
   await user.press('Play a rush hour');
   await user.passMinutes(10);
