@@ -3,7 +3,11 @@
 
 import type { ReactElement } from 'react';
 import { phone } from '../previewPhone';
-import { countdownsOf, lockScreenCountdown } from './countdowns';
+import {
+  countdownsOf,
+  lockScreenCountdown,
+  widgetCountdowns,
+} from './countdowns';
 import Headline from './Headline';
 import LockScreenFace from './LockScreenFace';
 import ModeBadge from './ModeBadge';
@@ -18,7 +22,7 @@ import Widget from './Widget';
 export default function Surfaces(): ReactElement {
   const { bridge, clock, log, now } = phone;
   const live = lockScreenCountdown(phone);
-  const upcoming = countdownsOf(bridge.widgets, clock);
+  const upcoming = widgetCountdowns(phone);
   const [next, ...later] = upcoming;
   const [spoken] = countdownsOf(bridge.plan?.snapshot ?? null, clock);
   const message = log.shares.findLast(share => share.kind === 'message');

@@ -7,6 +7,7 @@ import {
   formatMinutes,
   formatTravel,
 } from '../../../src/domain/format';
+import { WIDGET_MAX_AGE } from '../../../src/domain/plan/snapshot';
 import type { Snapshot, SnapshotTrip } from '../../../src/domain/plan/types';
 import { HOUR } from '../../../src/domain/time';
 import type { ClockService } from '../../../src/services/clock/types';
@@ -96,6 +97,17 @@ export function countdownsOf(
       freshness: freshnessOf(trip, clock),
     };
   });
+}
+
+/** Widgets are reloaded seldom, so only a failure marks them old at once. */
+export function widgetCountdowns({ bridge, clock }: VirtualPhone): Countdown[] {
+  if (!bridge.widgets) return [];
+  const trips = bridge.widgets.trips.map(trip =>
+    trip.staleAt === trip.checkedAt
+      ? trip
+      : { ...trip, staleAt: trip.staleAt + WIDGET_MAX_AGE }
+  );
+  return countdownsOf({ ...bridge.widgets, trips }, clock);
 }
 
 export function lockScreenCountdown({

@@ -23,7 +23,8 @@ import { PLAN_VERSION, type Snapshot, type SnapshotTrip } from './types';
 const MAX_TRIPS = 6;
 const NAME_LENGTH = 40;
 
-const WIDGET_MAX_AGE = 30 * MINUTE;
+/** The iOS widgets allow for this before they call a reading old. */
+export const WIDGET_MAX_AGE = 30 * MINUTE;
 
 /** iOS ends a Live Activity after 8 hours, which must not be before arrival. */
 export const LOCK_SCREEN_LEAD = 7.5 * HOUR;
@@ -87,6 +88,7 @@ export function widgetsNeedReload(
       trip.started,
       trip.arriveBy,
       trip.leaveAt <= now,
+      trip.staleAt === trip.checkedAt,
     ]),
   });
   return (
