@@ -45,3 +45,8 @@ export function clip(text: string, limit: number): string {
     ? `${characters.slice(0, limit - 1).join('')}…`
     : text;
 }
+
+/** A name cut to fit in a sentence. */
+export function shortName(name: string): string {
+  return clip(name, 60);
+}

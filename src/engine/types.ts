@@ -81,7 +81,7 @@ export interface StoreCommands {
   restorePurchases(): Promise<boolean>;
 }
 
-export type Commands = PlanningCommands &
+type Commands = PlanningCommands &
   TripCommands &
   RecordCommands &
   SettingsCommands &

@@ -22,7 +22,7 @@ import {
 import { loadEssentials, loadRemainder } from './load';
 import { createReader, type Reader } from './reader';
 
-export interface Store {
+interface Store {
   /** Calls `onEssentials` as soon as there is enough to show the countdown. */
   load(onEssentials: (state: State) => void): Promise<State>;
   /** Returns the state as saved: its finished trips are in the history. */

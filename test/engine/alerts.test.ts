@@ -151,6 +151,17 @@ test('alert texts follow a change of zone and clock style', async () => {
   });
 });
 
+test('a leave-now that the OS holds back is shown by the running app', async () => {
+  const phone = await phoneWithTrip({ permissions: { alarms: 'blocked' } });
+  await phone.lock();
+  await phone.advanceTo(at('08:34'));
+  phone.notifications.nextDueAt = () =>
+    phone.notifications.booked.find(alert => alert.at > at('08:35'))?.at ??
+    Infinity;
+  await phone.advanceTo(at('08:40'));
+  expect(phone.log.firedAt('leaveNow')).toEqual([at('08:35:10')]);
+});
+
 test('the test alert sounds the notification and the alarm', async () => {
   const phone = await openPhone();
   await phone.engine.sendTestAlert();

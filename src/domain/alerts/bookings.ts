@@ -10,6 +10,9 @@ import { afterQuietHours } from './quietHours';
 /** The OS may fire an alert while it is being moved, so this near it stays put. */
 export const TOO_LATE_TO_MOVE = 2 * SECOND;
 
+/** An inexact alarm can be minutes late. From this on, a running app steps in. */
+export const OVERDUE = 10 * SECOND;
+
 const REMINDERS = [
   ['reminder10', 10 * MINUTE],
   ['reminder30', 30 * MINUTE],

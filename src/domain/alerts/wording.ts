@@ -1,13 +1,11 @@
 // What each alert says.
 
 import { minutesLeft } from '../countdown';
-import { clip, formatClock, formatMinutes, formatTravel } from '../format';
+import { formatClock, formatMinutes, formatTravel, shortName } from '../format';
 import type { AlertText } from '../plan/types';
 import type { AlertKind, Trip } from '../records/trip';
 import type { Zone } from '../time';
 import { staleAt } from '../trips/cadence';
-
-const NAME_LENGTH = 60;
 
 export const TEST_ALERT_TEXT: AlertText = {
   title: 'Test alert',
@@ -30,7 +28,7 @@ export function alertText(
   shownAt: number,
   zone: Zone
 ): AlertText {
-  const name = clip(destination, NAME_LENGTH);
+  const name = shortName(destination);
   const leaveAt = trip.leaveAt ?? shownAt;
   const clock = (instant: number): string => formatClock(instant, zone);
   const timeLeft = formatMinutes(minutesLeft(leaveAt, shownAt));
@@ -66,7 +64,7 @@ export function alertText(
     case 'checkAddress':
       return {
         title: 'Check the address',
-        body: `“${clip(trip.event?.title || name, NAME_LENGTH)}” at ${clock(trip.arriveBy)} gets no alert until you confirm where it is.`,
+        body: `“${shortName(trip.event?.title || name)}” at ${clock(trip.arriveBy)} gets no alert until you confirm where it is.`,
       };
     case 'noEstimate':
       return {

@@ -1,5 +1,6 @@
 // The next instant at which time alone gives the engine something to do.
 
+import { OVERDUE } from '../alerts/bookings';
 import { LIVE_WINDOW } from '../countdown';
 import type { Trip } from '../records/trip';
 import {
@@ -41,6 +42,7 @@ export function nextWakeAt(state: State, situation: Situation): number | null {
     ) {
       wakes.push(every(leaveAt - now <= LIVE_WINDOW ? 5 * MINUTE : HOUR));
     }
+    if (state.permissions.alarms !== 'granted') wakes.push(leaveAt + OVERDUE);
     if (isActive(trip)) wakes.push(trip.arriveBy - LOCK_SCREEN_LEAD);
     return [...wakes, leaveAt - LIVE_WINDOW, leaveAt - SELF_START_LEAD];
   }

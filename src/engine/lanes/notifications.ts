@@ -2,18 +2,14 @@
 // what it holds, because the app may have died between saving and booking.
 
 import isEqual from 'fast-deep-equal';
-import { TOO_LATE_TO_MOVE } from '../../domain/alerts/bookings';
+import { OVERDUE, TOO_LATE_TO_MOVE } from '../../domain/alerts/bookings';
 import { plannedAlerts } from '../../domain/plan/alerts';
 import type { PlannedAlert } from '../../domain/plan/types';
 import { patched } from '../../domain/state';
-import { SECOND } from '../../domain/time';
 import type { Core } from '../core';
 import { createLane, type Lane } from './lane';
 
-/** An inexact alarm can be minutes late. Past this, a running app steps in. */
-const OVERDUE = 10 * SECOND;
-
-export interface Notifications {
+interface Notifications {
   lane: Lane;
   /** iOS books by wall-clock time, so a new zone needs everything booked again. */
   rebookAll(): void;
@@ -35,7 +31,7 @@ export function createNotifications(core: Core): Notifications {
     const isOwed =
       pendingAt === undefined
         ? !booked.has(alert.id) && !core.state().handedOver.includes(alert.id)
-        : pendingAt - now > TOO_LATE_TO_MOVE || now - pendingAt > OVERDUE;
+        : pendingAt - now > TOO_LATE_TO_MOVE || now - pendingAt >= OVERDUE;
     if (!isOwed) return null;
     return alert.due ? now : alert.at;
   }

@@ -6,7 +6,7 @@ import type { Plan, Snapshot } from '../../domain/plan/types';
 import type { Core } from '../core';
 import { createLane, type Lane } from './lane';
 
-export interface Surfaces {
+interface Surfaces {
   lane: Lane;
   /** iOS starts an activity or a session only on screen, so it needs asking again. */
   resend(): void;
