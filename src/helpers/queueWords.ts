@@ -7,6 +7,7 @@ import {
   weekdayName,
 } from '../domain/format';
 import type { Template } from '../domain/records/template';
+import { isInPlay } from '../domain/state';
 import { instantAt, localDay, type Zone } from '../domain/time';
 import type { Origin, TripView } from '../domain/view';
 import type { Tint } from '../theme/theme';
@@ -38,9 +39,23 @@ const ADDRESS_NOTES: Record<NonNullable<TripView['addressIssue']>, TripNote> = {
   },
 };
 
+const DORMANT_NOTES: Record<NonNullable<TripView['dormant']>, TripNote> = {
+  there: {
+    label: 'Already there',
+    cause: 'It counts down only if you go somewhere else.',
+    tint: 'neutral',
+  },
+  covered: {
+    label: 'No extra trip',
+    cause: 'Another trip already takes you there.',
+    tint: 'neutral',
+  },
+};
+
 function timingNote(trip: TripView, now: number, zone: Zone): TripNote | null {
   const cause = trip.failure ? FAILURE_WORDS[trip.failure].reason : undefined;
   if (trip.addressIssue) return { cause, ...ADDRESS_NOTES[trip.addressIssue] };
+  if (trip.dormant) return DORMANT_NOTES[trip.dormant];
   if (!trip.estimate) {
     return cause
       ? { label: 'No travel time', cause, tint: 'amber' }
@@ -76,12 +91,14 @@ export function tripNotes(trip: TripView, now: number, zone: Zone): TripNote[] {
 
 /** The time is null while no alert would sound at it. */
 export function describeLeaving(
-  { leaveAt, arriveBy, addressIssue }: TripView,
+  trip: TripView,
   now: number,
   zone: Zone
 ): { label: string; time: string | null } {
-  if (leaveAt === null || addressIssue)
+  const { leaveAt, arriveBy } = trip;
+  if (leaveAt === null || !isInPlay(trip)) {
     return { label: 'Leave at', time: null };
+  }
   const isEve = localDay(leaveAt, zone) !== localDay(arriveBy, zone);
   return {
     label: isEve ? `Leave · ${formatDay(leaveAt, now, zone)}` : 'Leave at',

@@ -1,6 +1,6 @@
 // The drafts that the trip editor and the map confirmation start from.
 
-import type { TripDraft } from '../domain/draft';
+import { eventStamp, type TripDraft } from '../domain/draft';
 import { HOUR, MINUTE } from '../domain/time';
 import type { TripView } from '../domain/view';
 import { destinationOf } from './placeSearch';
@@ -24,6 +24,7 @@ export function draftOf(trip: TripView): TripDraft {
   const { id, place, origin, arriveBy, mode, bufferOverrideMin } = trip;
   return {
     id,
+    openedOn: eventStamp(trip),
     destination: place && destinationOf(place),
     origin,
     arriveBy,

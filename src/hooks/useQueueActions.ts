@@ -4,37 +4,19 @@ import { useNavigation } from '@react-navigation/native';
 import type { Action } from '../components/ui/types';
 import { useDialog } from '../context/DialogContext';
 import { useEngine } from '../context/EngineContext';
-import { useToast } from '../context/ToastContext';
-import { clip } from '../domain/format';
+import { shortName } from '../domain/format';
 import { moved } from '../helpers/reorder';
 import type { TripRow } from '../helpers/queueRows';
 import { useCommand } from './useCommand';
-
-const NAME_LENGTH = 60;
-
-const REMOVALS = {
-  manual: { verb: 'Delete', done: 'Deleted', kept: '' },
-  calendar: {
-    verb: 'Skip',
-    done: 'Skipped',
-    kept: 'The event stays in your calendar.',
-  },
-  template: {
-    verb: 'Skip',
-    done: 'Skipped',
-    kept: 'It still repeats on other days.',
-  },
-};
+import { useTripRemoval } from './useTripRemoval';
 
 interface QueueActions {
   /** Edit, and the moves that the trip's position allows. */
   changes: Action[];
-  /** It asks first, since a removed trip has no alert and cannot be brought back. */
   removal: Action;
   openMenu: () => void;
 }
 
-/** `due` is the arrival in words, which tells a trip from its repeats. */
 export function useQueueActions(
   { trip, dayIds, index }: TripRow,
   due: string
@@ -42,10 +24,8 @@ export function useQueueActions(
   const navigation = useNavigation();
   const engine = useEngine();
   const ask = useDialog();
-  const showToast = useToast();
   const { run } = useCommand();
-  const name = clip(trip.name, NAME_LENGTH);
-  const { verb, done, kept } = REMOVALS[trip.source];
+  const removal = useTripRemoval(trip, due);
 
   const moves = [
     { label: 'Move up', slot: index - 1 },
@@ -62,32 +42,12 @@ export function useQueueActions(
     })),
   ];
 
-  function remove(): void {
-    run(
-      () => engine.cancelTrip(trip.id),
-      () => showToast({ message: `${done} the trip to ${name}.` })
-    );
-  }
-
-  const removal: Action = {
-    label: verb,
-    onPress: () =>
-      ask({
-        title: `${verb} this trip?`,
-        message: `You'll get no alert for ${name} (${due}). ${kept}`.trim(),
-        actions: [
-          { label: `${verb} trip`, variant: 'danger', onPress: remove },
-        ],
-        cancelLabel: 'Keep trip',
-      }),
-  };
-
   return {
     changes,
     removal,
     openMenu: () =>
       ask({
-        title: name,
+        title: shortName(trip.name),
         message: `Arrive by ${due}`,
         // On top, so that a double tap cannot land on the question's answer.
         actions: [{ ...removal, variant: 'danger' }, ...changes],

@@ -6,6 +6,7 @@ import { useAppView } from '../context/EngineContext';
 import { useServices } from '../context/ServicesContext';
 import { draftErrors, type DraftErrors, type TripDraft } from '../domain/draft';
 import { localDay, weekdayOf, type Weekday } from '../domain/time';
+import { usualBuffer } from '../domain/trips/buffer';
 import { useNow } from './useNow';
 
 /** Where the trip starts if no address is typed. */
@@ -64,10 +65,12 @@ export function useTripForm(initial: TripDraft): TripForm {
   const now = useNow();
   const weekday = weekdayOf(localDay(draft.arriveBy, zone));
   const usualOrigin = useUsualOrigin(draft);
-  const usualBufferMin = useAppView(({ places, settings, isPro }) => {
-    const place = places.find(({ id }) => id === draft.destination?.placeId);
-    const forWeekday = isPro ? place?.weekdayBufferMin[weekday] : null;
-    return forWeekday ?? place?.defaultBufferMin ?? settings.defaultBufferMin;
+  const usualBufferMin = useAppView(view => {
+    const place = view.places.find(
+      ({ id }) => id === draft.destination?.placeId
+    );
+    const usual = usualBuffer(view, place, weekday);
+    return usual.base + usual.weekday;
   });
 
   const errorsAt = (instant: number): DraftErrors => ({

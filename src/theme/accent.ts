@@ -5,7 +5,7 @@ import type { Settings } from '../domain/records/settings';
 import { contrastBetween, mix, oklabOf } from './contrast';
 import { paletteAt, PALETTES } from './palettes';
 
-export interface Accent {
+interface Accent {
   /** As chosen, for fills and marks that carry no text. */
   exact: string;
   /** Reads as text on every light surface, and under a white label. */

@@ -177,3 +177,53 @@ test('an unreadable record is reported once', async ({ preview, app }) => {
   await expect(shown(app, /saved item/)).toBeHidden();
   await expect(app.getByTestId('countdown')).toHaveText('35 min');
 });
+
+for (const [call, banner] of [
+  ['storage.setMany', "Changes aren't being saved"],
+  ['notifications.schedule', 'Your alerts may not sound'],
+  ['calendar.events', "Your calendar couldn't be read"],
+] as const) {
+  test(`a banner shows for as long as ${call} fails`, async ({
+    preview,
+    app,
+  }) => {
+    await preview.start({ trip: true, settings: { calendarAutoStart: true } });
+    await preview.phone(({ faults, routing }, target) => {
+      faults.fail(target, new Error('Refused'));
+      routing.setDriveMinutes(22);
+    }, call);
+    await preview.advanceMinutes(2);
+    await expect(shown(app, banner)).toBeVisible();
+    await expect(app.getByTestId('countdown')).toHaveText('31 min');
+
+    await preview.phone(({ faults }) => faults.clear());
+    await preview.advanceMinutes(2);
+    await expect(shown(app, banner)).toBeHidden();
+  });
+}
+
+test('the trip under way leads when the next is days off', async ({
+  preview,
+  app,
+}) => {
+  await preview.start({ trip: { repeatOn: [1] } });
+  await button(app, 'End trip').click();
+  await answer(app, "I've left");
+  const arrived = await button(app, /^I've arrived/).boundingBox();
+  const countdown = await app.getByTestId('countdown').boundingBox();
+  expect(arrived!.y).toBeLessThan(countdown!.y);
+});
+
+test('a meeting where the user already is stays off Home', async ({
+  preview,
+  app,
+}) => {
+  await preview.start({ settings: { calendarAutoStart: true } });
+  await preview.phone(({ calendar, movement }) => {
+    calendar.add({ coordinates: movement.position() });
+  });
+  await preview.advanceMinutes(80);
+  await expect(button(app, 'No trip — add one')).toBeVisible();
+  await preview.openTab('Queue');
+  await expect(shown(app, 'Already there')).toBeVisible();
+});

@@ -195,6 +195,7 @@ test.describe('a calendar trip', () => {
     );
     await button(app, /Check the address/).click();
     await button(app, 'Skip this trip').click();
+    await button(app, 'Skip trip').click();
     await expect(button(app, 'No trip — add one')).toBeVisible();
   });
 

@@ -1,36 +1,13 @@
 // Onboarding, the editor, the map and Home, filled with awkward text: each passes
 // axe, fits the width and keeps its targets large, in both sizes and appearances.
 
-import { expect, test, type Preview } from '../support/preview';
+import { expect, test } from '../support/preview';
+import { expectSound } from './expectSound';
 import { answer, button } from './listSteps';
 import { findPlace } from './tripSteps';
 
 const LONG_NAME =
   'Llanfairpwllgwyngyllgogerychwyrndrobwll 東京国際フォーラム مستشفى';
-
-async function expectSound(preview: Preview) {
-  await preview.expectAccessible();
-  const faults = await preview.app.evaluate(app => {
-    const whose = (selector: string, isWrong: (box: DOMRect) => boolean) =>
-      [...app.querySelectorAll(selector)]
-        .filter(
-          node =>
-            node.checkVisibility() && isWrong(node.getBoundingClientRect())
-        )
-        .map(node => node.outerHTML);
-    return [
-      ...whose(
-        '[dir="auto"], input',
-        box => box.left < 0 || box.right > innerWidth
-      ),
-      ...whose(
-        'button, [role="radio"], [role="checkbox"], [role="link"]',
-        box => Math.round(Math.min(box.width, box.height)) < 44
-      ),
-    ];
-  });
-  expect(faults).toEqual([]);
-}
 
 for (const [colorScheme, width, height] of [
   ['light', 390, 844],

@@ -2,7 +2,7 @@
 
 import type { ReactElement } from 'react';
 import { metresBetween, type Point } from '../../../src/domain/geo';
-import { SECOND } from '../../../src/domain/time';
+import { MINUTE, SECOND } from '../../../src/domain/time';
 import { bearingTo, pointFrom } from '../../phone/world/geometry';
 import { DRIVING_MPS } from '../../phone/world/movement';
 import { HOME } from '../../phone/world/town';
@@ -33,6 +33,13 @@ async function appearAt(point: Point): Promise<void> {
   }
 }
 
+/** Very early, only a stay tells arriving from passing the door. */
+async function arriveAt(destination: Point): Promise<void> {
+  await appearAt(destination);
+  if (phone.app?.engine.getView().underWay.length)
+    await phone.advance(2 * MINUTE);
+}
+
 async function jumpGps(): Promise<void> {
   await phone.advance(SECOND);
   await phone.jumpGps();
@@ -54,7 +61,7 @@ export default function MovementControls(): ReactElement {
       <Action disabled={!place} run={() => setOffFor(destination)}>
         Move {MOVE_M} m at {DRIVING_MPS} m/s
       </Action>
-      <Action disabled={!place} run={() => appearAt(destination)}>
+      <Action disabled={!place} run={() => arriveAt(destination)}>
         Arrive now
       </Action>
       <Action

@@ -24,9 +24,9 @@ interface Props {
 export default function NextTripCard({ trip, label }: Props): ReactElement {
   const navigation = useNavigation();
   const zone = useAppView(view => view.zone);
-  const { leaveAt, arriveBy } = trip;
+  const leaveAt = trip.addressIssue ? null : trip.leaveAt;
   const now = useNow(leaveAt);
-  const at = leaveAt ?? arriveBy;
+  const at = leaveAt ?? trip.arriveBy;
   const plan = `${leaveAt === null ? 'arrive by' : 'leave at'} ${formatClock(at, zone)}`;
 
   return (

@@ -4,20 +4,19 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactElement } from 'react';
-import { useAppView, useEngine } from '../../context/EngineContext';
+import { useAppView } from '../../context/EngineContext';
 import type { Destination } from '../../domain/draft';
-import { clip, formatClock, formatDay } from '../../domain/format';
+import { clip, shortName } from '../../domain/format';
 import { MAX_NAME_LENGTH } from '../../domain/records/fields';
 import type { TripView } from '../../domain/view';
-import { useCommand } from '../../hooks/useCommand';
+import { formatMoment } from '../../helpers/freshness';
 import { useNow } from '../../hooks/useNow';
+import { useTripRemoval } from '../../hooks/useTripRemoval';
 import Banner from '../ui/Banner';
 import Button from '../ui/Button';
 import PlaceSearch from '../ui/PlaceSearch';
 import Screen from '../ui/Screen';
 import SettingsRow from '../ui/SettingsRow';
-
-const QUOTE_LENGTH = 60;
 
 const ISSUES: Record<NonNullable<TripView['addressIssue']>, string> = {
   pending: "hasn't been looked up yet",
@@ -39,17 +38,12 @@ export default function AddressCheck({
   onPick,
 }: Props): ReactElement {
   const navigation = useNavigation();
-  const engine = useEngine();
   const zone = useAppView(view => view.zone);
   const now = useNow();
-  const { run } = useCommand();
   const { event, addressIssue, arriveBy } = trip;
-  const quoted = `“${clip(event?.where ?? trip.name, QUOTE_LENGTH)}”`;
-
-  function handleSkip(): void {
-    navigation.goBack();
-    run(() => engine.cancelTrip(trip.id));
-  }
+  const quoted = `“${shortName(event?.where ?? trip.name)}”`;
+  const due = formatMoment(arriveBy, now, zone);
+  const skip = useTripRemoval(trip, due, () => navigation.goBack());
 
   return (
     <Screen
@@ -60,7 +54,7 @@ export default function AddressCheck({
         <SettingsRow
           icon={CalendarDays}
           label={clip(event.title, MAX_NAME_LENGTH) || 'Calendar event'}
-          detail={`${formatDay(arriveBy, now, zone)}, ${formatClock(arriveBy, zone)}`}
+          detail={`Arrive by ${due}`}
         />
       )}
       {addressIssue && (
@@ -73,13 +67,13 @@ export default function AddressCheck({
       <PlaceSearch label="Address" onPick={onPick} />
       {current && (
         <Button
-          label={`Keep ${clip(current.name, QUOTE_LENGTH)}`}
+          label={`Keep ${shortName(current.name)}`}
           variant="secondary"
           onPress={() => onPick(current)}
         />
       )}
       {addressIssue && (
-        <Button label="Skip this trip" variant="text" onPress={handleSkip} />
+        <Button label="Skip this trip" variant="text" onPress={skip.onPress} />
       )}
     </Screen>
   );

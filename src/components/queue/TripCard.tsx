@@ -2,8 +2,8 @@
 
 import { useNavigation } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { useRef, type ReactElement } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useAppView } from '../../context/EngineContext';
 import { formatMoment } from '../../helpers/freshness';
 import type { TripRow } from '../../helpers/queueRows';
@@ -19,8 +19,6 @@ import DragGrip from './DragGrip';
 import TripBadges from './TripBadges';
 import TripSummary from './TripSummary';
 
-const TAP_SLOP = 10;
-
 interface Props {
   row: TripRow;
 }
@@ -35,16 +33,6 @@ export default function TripCard({ row }: Props): ReactElement {
     formatMoment(trip.arriveBy, now, zone)
   );
   const actions = [...changes, removal];
-  const touchedAtX = useRef<number | null>(null);
-
-  function handlePress({
-    nativeEvent: { pageX },
-  }: GestureResponderEvent): void {
-    // The card follows a swipe, so the finger never leaves it.
-    const isSwipe = Math.abs(pageX - (touchedAtX.current ?? pageX)) > TAP_SLOP;
-    touchedAtX.current = null;
-    if (!isSwipe) navigation.navigate('MapConfirmation', { tripId: trip.id });
-  }
 
   return (
     <>
@@ -64,10 +52,9 @@ export default function TripCard({ row }: Props): ReactElement {
                   .find(({ label }) => label === nativeEvent.actionName)
                   ?.onPress()
               }
-              onPressIn={({ nativeEvent }) => {
-                touchedAtX.current = nativeEvent.pageX;
-              }}
-              onPress={handlePress}
+              onPress={() =>
+                navigation.navigate('MapConfirmation', { tripId: trip.id })
+              }
             >
               <TripSummary trip={trip} now={now} zone={zone} />
               <TripBadges trip={trip} now={now} zone={zone} />

@@ -5,7 +5,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Lock from 'lucide-react-native/icons/lock';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, Switch, useWindowDimensions, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { spacing } from '../../theme/theme';
 import AppText from './AppText';
@@ -13,6 +13,9 @@ import Badge from './Badge';
 import FieldError from './FieldError';
 import Icon from './Icon';
 import Touchable from './Touchable';
+
+/** Narrow enough that a stepper fits beside it on the smallest phone. */
+const LABEL_WIDTH = 84;
 
 interface Props extends PropsWithChildren {
   label: string;
@@ -46,6 +49,7 @@ export default function SettingsRow({
   children,
 }: Props): ReactElement {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const disabled = disabledReason !== undefined;
   const note = disabledReason ?? detail;
   const hasSwitch = toggle !== undefined && !locked;
@@ -56,6 +60,7 @@ export default function SettingsRow({
   const switchColors = {
     trackColor: { false: colors.faint, true: colors.action },
     thumbColor: colors.knob,
+    // react-native-web's name for the thumb's colour while on.
     activeThumbColor: colors.knob,
   };
 
@@ -63,7 +68,7 @@ export default function SettingsRow({
     <>
       {icon && <Icon icon={icon} color={danger ? 'red' : 'secondary'} />}
       <View style={styles.middle}>
-        <View style={styles.words}>
+        <View style={[styles.words, { flexBasis: LABEL_WIDTH * fontScale }]}>
           <AppText color={disabled ? 'secondary' : labelColor}>{label}</AppText>
           {!!note && (
             <AppText variant="caption" color="secondary">
@@ -151,7 +156,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.m,
     rowGap: spacing.xs,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: '36%' },
+  words: { flexGrow: 1, flexShrink: 1 },
   value: { flexShrink: 1 },
   switch: { alignSelf: 'center' },
 });

@@ -1,10 +1,12 @@
 // The minutes that a trip keeps in hand. All but the base are paid.
 
 import type { BufferBreakdown } from '../records/estimate';
+import type { Place } from '../records/place';
+import type { Settings } from '../records/settings';
 import type { Trip } from '../records/trip';
 import { placeOf, type Situation, type State } from '../state';
 import { isProAt } from '../tier';
-import { localDay, weekdayOf } from '../time';
+import { localDay, weekdayOf, type Weekday } from '../time';
 import { weatherMinutes } from './weather';
 
 const FIRST_TIME_MIN = 5;
@@ -20,26 +22,33 @@ export const NO_BUFFER: BufferBreakdown = {
   learned: 0,
 };
 
+/** Only one of the two is in force: the weekday's, or else the place's or global one. */
+export function usualBuffer(
+  { settings, isPro }: { settings: Settings; isPro: boolean },
+  place: Place | null | undefined,
+  weekday: Weekday
+): Pick<BufferBreakdown, 'base' | 'weekday'> {
+  const forWeekday = isPro ? (place?.weekdayBufferMin[weekday] ?? null) : null;
+  return forWeekday === null
+    ? { base: place?.defaultBufferMin ?? settings.defaultBufferMin, weekday: 0 }
+    : { base: 0, weekday: forWeekday };
+}
+
 export function bufferFor(
   state: State,
   trip: Trip,
   { now, zone }: Situation
 ): BufferBreakdown {
   const place = placeOf(state, trip);
-  const base =
-    trip.bufferOverrideMin ??
-    place?.defaultBufferMin ??
-    state.settings.defaultBufferMin;
-  if (!place || !isProAt(state.entitlement, now)) return { ...NO_BUFFER, base };
-
+  const isPro = isProAt(state.entitlement, now);
   const weekday = weekdayOf(localDay(trip.arriveBy, zone));
-  const forWeekday =
+  const base =
     trip.bufferOverrideMin === null
-      ? (place.weekdayBufferMin[weekday] ?? null)
-      : null;
+      ? usualBuffer({ settings: state.settings, isPro }, place, weekday)
+      : { base: trip.bufferOverrideMin, weekday: 0 };
+  if (!place || !isPro) return { ...NO_BUFFER, ...base };
   return {
-    base: forWeekday === null ? base : 0,
-    weekday: forWeekday ?? 0,
+    ...base,
     weather: state.settings.weatherOn ? weatherMinutes(trip, now) : 0,
     parking: trip.mode === 'drive' ? place.parkingBufferMin : 0,
     firstTime: place.visitCount === 0 ? FIRST_TIME_MIN : 0,

@@ -19,7 +19,9 @@ import IconButton from '../../components/ui/IconButton';
 import Screen from '../../components/ui/Screen';
 import { useAppView } from '../../context/EngineContext';
 import { useServices } from '../../context/ServicesContext';
+import { isInLiveWindow } from '../../domain/movement/watch';
 import { nextTrip } from '../../helpers/nextTrip';
+import { useNow } from '../../hooks/useNow';
 
 export default function HomeScreen(): ReactElement {
   const navigation = useNavigation();
@@ -27,6 +29,7 @@ export default function HomeScreen(): ReactElement {
   const active = useAppView(view => view.active);
   const underWay = useAppView(view => view.underWay);
   const next = useAppView(nextTrip);
+  const now = useNow();
   const activeId = active?.id;
   const scroller = useRef<ScrollView>(null);
   const handleAdd = (): void => navigation.navigate('TripEditor');
@@ -44,13 +47,16 @@ export default function HomeScreen(): ReactElement {
     }, [lifecycle, activeId])
   );
 
+  // The next trip starts on departure, even if it is days away.
+  const isFarOff = active !== null && !isInLiveWindow(active, now);
+  const underWayCards = underWay.map(trip => (
+    <UnderWayCard key={trip.id} trip={trip} />
+  ));
   const pressing = (
     <>
       <PermissionBanners urgent />
       <ProblemBanners />
-      {underWay.map(trip => (
-        <UnderWayCard key={trip.id} trip={trip} />
-      ))}
+      {!isFarOff && underWayCards}
       {next && (
         <NextTripCard
           trip={next}
@@ -69,6 +75,7 @@ export default function HomeScreen(): ReactElement {
       }
       scrollRef={scroller}
     >
+      {isFarOff && underWayCards}
       {active ? (
         <ActiveTrip key={active.id} trip={active}>
           {pressing}

@@ -22,7 +22,7 @@ export type Evidence =
   'street' | 'postcode' | 'venue' | 'name' | 'detail' | 'nothing';
 
 export const WORD = `[${SPACED}'.-]{1,30}`;
-export const STREET_WORD = `(?:${STREET_ENDING}|${STREET_OPENING})`;
+const STREET_WORD = `(?:${STREET_ENDING}|${STREET_OPENING})`;
 export const PLACE_WORD = `(?:${STREET_WORD}|${INSTITUTION}|${LANDMARK}|${ROOM_AS_BUSINESS}|${MISLEADING_TOWN})`;
 
 /** "350 Fifth Avenue" or "77 Rue", from the house number on. */

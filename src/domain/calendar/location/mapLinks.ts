@@ -4,7 +4,7 @@
 import type { Point } from '../../geo';
 import { findCoordinates, pointAt } from './coordinates';
 
-export interface MapTarget {
+interface MapTarget {
   point: Point | null;
   /** The point's label or, without a point, what to look up. Not yet cleaned. */
   text: string;
