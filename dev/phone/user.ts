@@ -75,12 +75,14 @@ export class User {
     options: SampleOptions = {}
   ): Promise<void> {
     const { clock, engine, now, routing, view } = this.#phone;
-    const places = options.places ?? samplePlaces(routing.centre ?? HOME);
+    const places = (options.places ?? samplePlaces(routing.centre ?? HOME)).map(
+      place => view.places.find(({ name }) => name === place.name) ?? place
+    );
     for (const place of places) {
       const isSaved = view.places.some(({ id }) => id === place.id);
       if (!isSaved) await engine.savePlace(place);
     }
-    const sample = { now, zone: clock.zone(), places, ...options };
+    const sample = { now, zone: clock.zone(), ...options, places };
     for (const result of sampleResults(count, sample)) {
       await engine.restoreResult(result);
     }

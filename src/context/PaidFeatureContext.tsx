@@ -30,26 +30,23 @@ export function PaidFeatureProvider({
   const isPro = useAppView(view => view.isPro);
   const waiting = useRef<(() => void) | null>(null);
 
-  const isOnPaywall = useCallback(
-    () =>
-      navigation.isReady() && navigation.getCurrentRoute()?.name === 'Paywall',
-    [navigation]
-  );
-
-  useEffect(
-    () =>
-      navigation.addListener('state', () => {
-        if (!isOnPaywall()) waiting.current = null;
-      }),
-    [navigation, isOnPaywall]
-  );
-
+  // The paywall may lie under a page that it links to, and must still carry on.
   useEffect(() => {
-    if (!isPro || !isOnPaywall()) return;
-    const proceed = waiting.current;
-    navigation.goBack();
-    proceed?.();
-  }, [isPro, navigation, isOnPaywall]);
+    function follow(): void {
+      if (!navigation.isReady()) return;
+      const names =
+        navigation.getRootState()?.routes.map(route => route.name) ?? [];
+      const proceed = waiting.current;
+      if (!names.includes('Paywall')) {
+        waiting.current = null;
+      } else if (isPro && names.at(-1) === 'Paywall') {
+        navigation.goBack();
+        proceed?.();
+      }
+    }
+    follow();
+    return navigation.addListener('state', follow);
+  }, [isPro, navigation]);
 
   const gate = useCallback<Gate>(
     (feature, proceed) => {

@@ -1,20 +1,13 @@
-// Reads text as people type it: any case, accents, and other scripts' digits.
+// Reads a number as people type it, in any script's digits.
 
-import { foldText as foldCase } from '../domain/foldText';
-
-/** For matching only: ignores case, spacing, accents and apostrophes. */
-export function foldText(text: string): string {
-  return foldCase(text)
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'’]/g, '');
-}
+import { foldText } from '../domain/foldText';
 
 // Arabic and Persian keypads. Each run of digits starts at a multiple of 16.
 const EASTERN_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
 
 /** Null when blank. NaN, which every schema refuses, unless a whole number. */
 export function readWholeNumber(text: string): number | null {
-  const digits = foldCase(text).replace(EASTERN_DIGITS, digit =>
+  const digits = foldText(text).replace(EASTERN_DIGITS, digit =>
     String(digit.charCodeAt(0) % 16)
   );
   if (digits === '') return null;

@@ -136,3 +136,14 @@ test('links to the licence terms and the privacy page', async ({
   await button(app, 'Privacy').click();
   await expect(app.getByText('TomTom').first()).toBeVisible();
 });
+
+test('still carries on after a look at the privacy page', async ({
+  preview,
+  app,
+}) => {
+  await openPaywall(preview);
+  await button(app, 'Privacy').click();
+  await button(app, 'Back').click();
+  await button(app, 'Buy lifetime').click();
+  await expect(insights(app)).toBeVisible();
+});

@@ -1,17 +1,18 @@
 // Every destination in the history, busiest first, under a search field.
 
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { DestinationTally } from '../../domain/history/breakdowns';
 import { formatTrips } from '../../domain/history/wording';
-import { foldText } from '../../helpers/typedText';
+import { matchingPlaces } from '../../helpers/placeSearch';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { spacing } from '../../theme/theme';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
 import PlaceRow from '../ui/PlaceRow';
 import SearchField from '../ui/SearchField';
-import LongList from './LongList';
+import LongList from '../ui/LongList';
 
 interface Props {
   destinations: DestinationTally[];
@@ -25,23 +26,11 @@ export default function DestinationPicker({
   onCancel,
 }: Props): ReactElement {
   const [text, setText] = useState('');
-  const matches = useMemo(() => {
-    const typed = foldText(text);
-    return destinations.filter(({ name, address }) =>
-      foldText(`${name} ${address}`).includes(typed)
-    );
-  }, [destinations, text]);
-
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android') return;
-      const back = BackHandler.addEventListener('hardwareBackPress', () => {
-        onCancel();
-        return true;
-      });
-      return () => back.remove();
-    }, [onCancel])
+  const matches = useMemo(
+    () => matchingPlaces(destinations, text),
+    [destinations, text]
   );
+  useAndroidBack(onCancel, useIsFocused());
 
   return (
     <>

@@ -2,12 +2,11 @@
 
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { formatMinutes } from '../../domain/format';
+import { formatMinutes, shortName } from '../../domain/format';
 import type { Recap } from '../../domain/history/recap';
 import {
   describeArrivals,
   formatTrips,
-  shortName,
   summariseMonth,
 } from '../../domain/history/wording';
 import AppText from '../ui/AppText';

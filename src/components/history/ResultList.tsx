@@ -10,7 +10,7 @@ import type { TripResult } from '../../domain/records/result';
 import { useCommand } from '../../hooks/useCommand';
 import { spacing } from '../../theme/theme';
 import SectionLabel from '../ui/SectionLabel';
-import LongList from './LongList';
+import LongList from '../ui/LongList';
 import ResultRow from './ResultRow';
 
 interface Props {

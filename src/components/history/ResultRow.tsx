@@ -9,12 +9,12 @@ import {
 } from 'react-native';
 import { useDialog } from '../../context/DialogContext';
 import { useTheme } from '../../context/ThemeContext';
+import { shortName } from '../../domain/format';
 import { verdictOf } from '../../domain/history/tally';
 import {
   describeDue,
   describeJourney,
   describeResult,
-  shortName,
 } from '../../domain/history/wording';
 import type { TripResult } from '../../domain/records/result';
 import { spacing } from '../../theme/theme';

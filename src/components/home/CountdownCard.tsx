@@ -28,7 +28,7 @@ export default function CountdownCard({ trip, now }: Props): ReactElement {
   const { colors } = useTheme();
   const zone = useAppView(view => view.zone);
   const calm = useAppView(view => view.calm);
-  const { name, leaveAt, arriveBy, estimate } = trip;
+  const { name, event, leaveAt, arriveBy, estimate } = trip;
 
   const tone = toneAt(leaveAt, now, calm);
   const words = countdownWords(leaveAt, now, zone);
@@ -70,6 +70,11 @@ export default function CountdownCard({ trip, now }: Props): ReactElement {
         <AppText aria-hidden variant="heading" centered numberOfLines={2}>
           {name}
         </AppText>
+        {!!event?.title && event.title !== name && (
+          <AppText centered numberOfLines={1}>
+            {event.title}
+          </AppText>
+        )}
         <AppText color="secondary" centered>
           {arrival}
         </AppText>

@@ -6,8 +6,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactElement } from 'react';
 import { useAppView } from '../../context/EngineContext';
 import type { Destination } from '../../domain/draft';
-import { clip, shortName } from '../../domain/format';
-import { MAX_NAME_LENGTH } from '../../domain/records/fields';
+import { shortName } from '../../domain/format';
 import type { TripView } from '../../domain/view';
 import { formatMoment } from '../../helpers/freshness';
 import { useNow } from '../../hooks/useNow';
@@ -53,7 +52,7 @@ export default function AddressCheck({
       {event && (
         <SettingsRow
           icon={CalendarDays}
-          label={clip(event.title, MAX_NAME_LENGTH) || 'Calendar event'}
+          label={event.title || 'Calendar event'}
           detail={`Arrive by ${due}`}
         />
       )}

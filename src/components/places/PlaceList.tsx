@@ -7,7 +7,7 @@ import { MAX_NAME_LENGTH } from '../../domain/records/fields';
 import type { Place } from '../../domain/records/place';
 import { matchingPlaces } from '../../helpers/placeSearch';
 import { spacing } from '../../theme/theme';
-import LongList from '../history/LongList';
+import LongList from '../ui/LongList';
 import EmptyState from '../ui/EmptyState';
 import SearchField from '../ui/SearchField';
 import SavedPlaceRow from './SavedPlaceRow';

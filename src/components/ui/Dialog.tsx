@@ -4,9 +4,7 @@
 import { useEffect, type ReactElement } from 'react';
 import {
   AccessibilityInfo,
-  BackHandler,
   Keyboard,
-  Platform,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -14,6 +12,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { radius, spacing } from '../../theme/theme';
 import AppText from './AppText';
 import Button, { type ButtonVariant } from './Button';
@@ -46,14 +45,7 @@ export default function Dialog({
     AccessibilityInfo.announceForAccessibility(title);
   }, [title]);
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => back.remove();
-  }, [onClose]);
+  useAndroidBack(onClose);
 
   return (
     <View

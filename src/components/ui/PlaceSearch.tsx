@@ -4,6 +4,7 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import {
   useContext,
+  useDeferredValue,
   useMemo,
   useRef,
   useState,
@@ -32,6 +33,7 @@ import SectionLabel from './SectionLabel';
 
 const SHORTCUTS = 2;
 const MAX_SAVED_ROWS = 8;
+const FIRST_SAVED_ROWS = 3;
 
 /** Children are shown under the field until something is typed. */
 interface Props extends PropsWithChildren {
@@ -72,6 +74,8 @@ export default function PlaceSearch({
   const isBlank = text.trim() === '';
   const shortcuts = matches.slice(0, showShortcuts && isBlank ? SHORTCUTS : 0);
   const saved = matches.slice(shortcuts.length);
+  // The rest follow the first paint, while the screen is still sliding in.
+  const rowCount = useDeferredValue(MAX_SAVED_ROWS, FIRST_SAVED_ROWS);
 
   function handlePick(place: Destination): void {
     Keyboard.dismiss();
@@ -108,7 +112,7 @@ export default function PlaceSearch({
       {saved.length > 0 && (
         <View role="group" aria-label="Saved places">
           <SectionLabel>Saved places</SectionLabel>
-          {saved.slice(0, MAX_SAVED_ROWS).map(place => (
+          {saved.slice(0, rowCount).map(place => (
             <PlaceRow
               key={place.id}
               name={place.name}

@@ -1,16 +1,15 @@
-// A screen's scrolling body. A hairline parts it from the header once it moves.
+// A screen's scrolling body. A part of it can ask to be scrolled into view.
 
 import {
   useCallback,
   useRef,
-  useState,
   type PropsWithChildren,
   type ReactElement,
   type RefObject,
 } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { RevealContext } from '../../context/RevealContext';
-import { useTheme } from '../../context/ThemeContext';
+import { useScrollerProps } from '../../hooks/useScrollerProps';
 import { spacing } from '../../theme/theme';
 
 interface Props extends PropsWithChildren {
@@ -21,8 +20,7 @@ export default function ScrollBody({
   scrollRef,
   children,
 }: Props): ReactElement {
-  const { colors } = useTheme();
-  const [isScrolled, setIsScrolled] = useState(false);
+  const scrollerProps = useScrollerProps();
   const ownRef = useRef<ScrollView>(null);
   const scroller = scrollRef ?? ownRef;
   const content = useRef<View>(null);
@@ -40,16 +38,8 @@ export default function ScrollBody({
   return (
     <ScrollView
       ref={scroller}
-      // A hardware keyboard must be able to scroll a page of plain text.
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      style={[
-        styles.scroller,
-        { borderColor: isScrolled ? colors.border : colors.page },
-      ]}
       contentContainerStyle={styles.grows}
-      scrollEventThrottle={16}
-      onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
+      {...scrollerProps}
     >
       <View ref={content} style={[styles.grows, styles.content]}>
         <RevealContext value={reveal}>{children}</RevealContext>
@@ -59,7 +49,6 @@ export default function ScrollBody({
 }
 
 const styles = StyleSheet.create({
-  scroller: { borderTopWidth: StyleSheet.hairlineWidth },
   grows: { flexGrow: 1 },
   content: {
     gap: spacing.l,

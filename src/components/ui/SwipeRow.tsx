@@ -11,7 +11,7 @@ import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
-export type DeleteAction = Required<
+type DeleteAction = Required<
   Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityAction'>
 >;
 

@@ -26,6 +26,8 @@ type Row = Record<(typeof COLUMNS)[number], string | number | null>;
 // Papa's own pattern misses a formula that holds a line break or follows a space.
 const FORMULA_START = /^\s*[=+\-@\t\r]/;
 
+const BATCH_ROWS = 100;
+
 const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
 /** "2027-01-11T08:56:00-05:00". */
@@ -46,15 +48,35 @@ function rowOf(result: TripResult): Row {
   };
 }
 
-/** Opens with a byte order mark, without which Excel misreads UTF-8. */
-export function historyCsv(results: TripResult[]): string {
-  const table = { fields: COLUMNS, data: results.map(rowOf) };
-  return (
-    Papa.BYTE_ORDER_MARK +
-    Papa.unparse(table, { escapeFormulae: FORMULA_START })
-  );
+/** In batches, so that the rows of a long history are freed as it goes. */
+function writeRows(
+  results: TripResult[],
+  write: (rows: Row[]) => string
+): string[] {
+  const parts: string[] = [];
+  for (let start = 0; start < results.length; start += BATCH_ROWS) {
+    parts.push(write(results.slice(start, start + BATCH_ROWS).map(rowOf)));
+  }
+  return parts;
 }
 
+/** Opens with a byte order mark, without which Excel misreads UTF-8. */
+export function historyCsv(results: TripResult[]): string {
+  const options = {
+    columns: COLUMNS,
+    header: false,
+    escapeFormulae: FORMULA_START,
+  };
+  const lines = writeRows(results, rows =>
+    ['', Papa.unparse(rows, options)].join('\r\n')
+  );
+  return [Papa.BYTE_ORDER_MARK, Papa.unparse([COLUMNS]), ...lines].join('');
+}
+
+/** An array with one result on each line. */
 export function historyJson(results: TripResult[]): string {
-  return JSON.stringify(results.map(rowOf), COLUMNS, 2);
+  const lines = writeRows(results, rows =>
+    rows.map(row => JSON.stringify(row, COLUMNS)).join(',\n')
+  );
+  return `[\n${lines.join(',\n')}\n]`;
 }

@@ -1,7 +1,7 @@
 // Results and tallies in words, shared by the screens and the PDF.
 
 import moment from 'moment';
-import { clip, formatClock, formatMinutes } from '../format';
+import { formatClock, formatMinutes } from '../format';
 import type { TripResult } from '../records/result';
 import { DAY } from '../time';
 import { dayOf, firstDayOf, zoneOf, type Month } from './months';
@@ -12,8 +12,6 @@ import {
   type Tally,
   type Verdict,
 } from './tally';
-
-const MAX_NAME_SHOWN = 60;
 
 export const NO_VALUE = '–';
 
@@ -31,11 +29,6 @@ export function formatDate(day: number, pattern: string): string {
 
 export function formatMonth(month: Month, pattern = 'MMMM YYYY'): string {
   return formatDate(firstDayOf(month), pattern);
-}
-
-/** For a title or label that has no limit on its lines. */
-export function shortName(placeName: string): string {
-  return clip(placeName, MAX_NAME_SHOWN);
 }
 
 export function formatTrips(count: number): string {

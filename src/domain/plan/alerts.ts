@@ -2,10 +2,10 @@
 
 import { currentBookings } from '../alerts/bookings';
 import { alertText, TEST_ALERT_TEXT } from '../alerts/wording';
-import { clip } from '../format';
 import type { AlertKind, Trip } from '../records/trip';
 import { nameOf, type Situation, type State } from '../state';
 import { HOUR } from '../time';
+import { surfaceName } from './snapshot';
 import type { PlannedAlarm, PlannedAlert } from './types';
 
 /** iOS keeps 64 pending notifications, and one is saved for the test alert. */
@@ -69,7 +69,7 @@ export function plannedAlarms(state: State, now: number): PlannedAlarm[] {
   const alarms = state.trips.flatMap(trip => {
     const at = trip.alerts.leaveNow?.at;
     if (at === undefined || !deservesAlarm(trip, at)) return [];
-    const title = `Leave now for ${clip(nameOf(state, trip), 40)}`;
+    const title = `Leave now for ${surfaceName(state, trip)}`;
     return { id: alertId(trip, 'leaveNow', at), at, title };
   });
   return [

@@ -1,20 +1,13 @@
 // Puts together everything that native code is handed.
 
-import { clip } from '../format';
 import { isInLiveWindow } from '../movement/watch';
-import {
-  isActive,
-  isWaiting,
-  nameOf,
-  type Situation,
-  type State,
-} from '../state';
+import { isActive, isWaiting, type Situation, type State } from '../state';
 import { MINUTE } from '../time';
 import { deadlineOf } from '../trips/finish';
 import { plannedAlarms } from './alerts';
 import { locationNeed, plannedFences } from './location';
 import { nextWakeAt } from './nextWake';
-import { snapshotOf, widgetsNeedReload } from './snapshot';
+import { snapshotOf, surfaceName, widgetsNeedReload } from './snapshot';
 import { PLAN_VERSION, type Plan, type Snapshot } from './types';
 
 export function planOf(
@@ -38,7 +31,7 @@ export function planOf(
     // The extra minute lets the engine close the last trip itself.
     liveUntil:
       live.length > 0 ? Math.max(...live.map(deadlineOf)) + MINUTE : null,
-    underWayTo: underWay ? clip(nameOf(state, underWay), 40) : null,
+    underWayTo: underWay ? surfaceName(state, underWay) : null,
     nextWakeAt: nextWakeAt(state, situation),
   };
 }

@@ -29,6 +29,10 @@ export const WIDGET_MAX_AGE = 30 * MINUTE;
 /** iOS ends a Live Activity after 8 hours, which must not be before arrival. */
 export const LOCK_SCREEN_LEAD = 7.5 * HOUR;
 
+export function surfaceName(state: State, trip: Trip): string {
+  return clip(nameOf(state, trip), NAME_LENGTH);
+}
+
 export function isCalm(state: State, now: number): boolean {
   return state.settings.calmMode && isProAt(state.entitlement, now);
 }
@@ -40,7 +44,7 @@ function snapshotTrip(state: State, trip: Trip, now: number): SnapshotTrip[] {
   return [
     {
       id: trip.id,
-      name: clip(nameOf(state, trip), NAME_LENGTH),
+      name: surfaceName(state, trip),
       mode: trip.mode,
       started: isActive(trip) && arriveBy - now <= LOCK_SCREEN_LEAD,
       startsAt: leaveAt - SELF_START_LEAD,

@@ -4,7 +4,7 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useMemo, type ReactElement } from 'react';
 import FigureCard from '../../components/history/FigureCard';
-import LongList from '../../components/history/LongList';
+import LongList from '../../components/ui/LongList';
 import NoHistory from '../../components/history/NoHistory';
 import RateRow from '../../components/history/RateRow';
 import WeekdayChart from '../../components/history/WeekdayChart';

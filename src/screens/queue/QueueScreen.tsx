@@ -5,7 +5,7 @@ import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View, type ListRenderItemInfo } from 'react-native';
-import LongList from '../../components/history/LongList';
+import LongList from '../../components/ui/LongList';
 import QueueCell from '../../components/queue/QueueCell';
 import TemplateRow from '../../components/queue/TemplateRow';
 import TripCard from '../../components/queue/TripCard';
