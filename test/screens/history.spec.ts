@@ -54,6 +54,7 @@ test('a swipe deletes a trip, and Undo puts it back', async ({
   page,
 }) => {
   await openHistory(preview, FIVE_TRIPS);
+  await expect(app.getByText('Delete', { exact: true })).toHaveCount(5);
   await app.getByText('3 min late').hover();
   const { x, y } = (await app.getByText('3 min late').boundingBox())!;
   const input = await page.context().newCDPSession(page);

@@ -35,6 +35,14 @@ async function touchAndMove(
   target: Locator,
   { right = 0, down = 0, below = 0 }
 ) {
+  // A card takes gestures from its second frame on, when its hidden action mounts.
+  const app = target.page().locator('#app');
+  await target.waitFor();
+  await expect(async () => {
+    expect(await app.getByText(/^(Delete|Skip)$/).count()).toBe(
+      await button(app, /^Options for/).count()
+    );
+  }).toPass();
   await target.hover();
   const box = (await target.boundingBox())!;
   const input = await target.page().context().newCDPSession(target.page());

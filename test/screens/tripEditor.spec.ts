@@ -101,6 +101,8 @@ test('each mistake is named beside its field', async ({ preview, app }) => {
     'Use a whole number of minutes from 0 to 90.',
     'Choose at least one day.',
   ]);
+  // Reaching for a control can scroll the preview's own page, as well as the form.
+  await preview.page.evaluate(() => scrollTo(0, 0));
   await expect(shown(app, 'Choose a destination.')).toBeInViewport();
   await preview.expectAccessible();
 });

@@ -3,8 +3,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { DestinationTally } from '../../domain/history/breakdowns';
+import { tallyByDestination } from '../../domain/history/breakdowns';
 import { formatTrips } from '../../domain/history/wording';
+import type { TripResult } from '../../domain/records/result';
 import { matchingPlaces } from '../../helpers/placeSearch';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { spacing } from '../../theme/theme';
@@ -15,17 +16,18 @@ import SearchField from '../ui/SearchField';
 import LongList from '../ui/LongList';
 
 interface Props {
-  destinations: DestinationTally[];
+  results: TripResult[];
   onPick: (placeId: string) => void;
   onCancel: () => void;
 }
 
 export default function DestinationPicker({
-  destinations,
+  results,
   onPick,
   onCancel,
 }: Props): ReactElement {
   const [text, setText] = useState('');
+  const destinations = useMemo(() => tallyByDestination(results), [results]);
   const matches = useMemo(
     () => matchingPlaces(destinations, text),
     [destinations, text]

@@ -1,6 +1,6 @@
 // One finished trip. A swipe offers Delete, and so does a tap, with its details.
 
-import { memo, useDeferredValue, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import {
   StyleSheet,
   useWindowDimensions,
@@ -36,8 +36,6 @@ function ResultRow({ result, uses24Hour, onDelete }: Props): ReactElement {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
   const ask = useDialog();
-  // The gesture costs more to mount than the row, so it follows the first paint.
-  const canSwipe = useDeferredValue(true, false);
   const handleDelete = (): void => onDelete(result);
 
   function handlePress(): void {
@@ -55,7 +53,7 @@ function ResultRow({ result, uses24Hour, onDelete }: Props): ReactElement {
     });
   }
 
-  const row = (deleteAction?: AccessibilityProps): ReactElement => (
+  const row = (deleteAction: AccessibilityProps): ReactElement => (
     <Touchable
       style={[styles.row, { borderColor: colors.border }]}
       onPress={handlePress}
@@ -76,7 +74,7 @@ function ResultRow({ result, uses24Hour, onDelete }: Props): ReactElement {
     </Touchable>
   );
 
-  return canSwipe ? <SwipeRow onDelete={handleDelete}>{row}</SwipeRow> : row();
+  return <SwipeRow onDelete={handleDelete}>{row}</SwipeRow>;
 }
 
 export default memo(ResultRow);

@@ -9,6 +9,7 @@ import type { DraftErrors, TripDraft } from '../../domain/draft';
 import { MAX_BUFFER_MIN } from '../../domain/records/fields';
 import type { Trip } from '../../domain/records/trip';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useHasPainted } from '../../hooks/useHasPainted';
 import { useTripForm } from '../../hooks/useTripForm';
 import Banner from '../ui/Banner';
 import Button from '../ui/Button';
@@ -57,6 +58,8 @@ export default function TripForm({
   const placed = (section: Section) => (top: number) =>
     tops.current.set(section, top);
   const scopeNote = SCOPE_NOTES[source];
+  // Under a list of places the rest is out of sight, so it follows the first paint.
+  const showsRest = useHasPainted() || !hasPlaces || !!initial.destination;
   useDiscardGuard(form.hasEdits);
 
   function handleSave(): void {
@@ -98,44 +101,51 @@ export default function TripForm({
         )}
       </FormSection>
 
-      <FormSection label="From" onPlaced={placed('origin')}>
-        <OriginField
-          typed={draft.origin}
-          usual={form.usualOrigin}
-          error={errors.origin}
-          onChange={origin => change({ origin })}
-        />
-      </FormSection>
+      {showsRest && (
+        <>
+          <FormSection label="From" onPlaced={placed('origin')}>
+            <OriginField
+              typed={draft.origin}
+              usual={form.usualOrigin}
+              error={errors.origin}
+              onChange={origin => change({ origin })}
+            />
+          </FormSection>
 
-      <FormSection label="Arrive by" onPlaced={placed('arriveBy')}>
-        <ArrivalFields
-          arriveBy={draft.arriveBy}
-          now={form.now}
-          error={errors.arriveBy}
-          onChange={arriveBy => change({ arriveBy })}
-        />
-      </FormSection>
+          <FormSection label="Arrive by" onPlaced={placed('arriveBy')}>
+            <ArrivalFields
+              arriveBy={draft.arriveBy}
+              now={form.now}
+              error={errors.arriveBy}
+              onChange={arriveBy => change({ arriveBy })}
+            />
+          </FormSection>
 
-      <FormSection label="Options" onPlaced={placed('options')}>
-        <ModePicker value={draft.mode} onChange={mode => change({ mode })} />
-        <MinutesStepper
-          label="Buffer"
-          value={draft.bufferOverrideMin}
-          fallback={form.usualBufferMin}
-          max={MAX_BUFFER_MIN}
-          error={errors.bufferOverrideMin}
-          onChange={bufferOverrideMin => change({ bufferOverrideMin })}
-        />
-        {source === 'manual' && (
-          <RepeatField
-            weekdays={draft.repeatOn}
-            suggested={form.weekday}
-            error={errors.repeatOn}
-            onChange={repeatOn => change({ repeatOn })}
-            onOpened={() => scroller.current?.scrollToEnd()}
-          />
-        )}
-      </FormSection>
+          <FormSection label="Options" onPlaced={placed('options')}>
+            <ModePicker
+              value={draft.mode}
+              onChange={mode => change({ mode })}
+            />
+            <MinutesStepper
+              label="Buffer"
+              value={draft.bufferOverrideMin}
+              fallback={form.usualBufferMin}
+              max={MAX_BUFFER_MIN}
+              error={errors.bufferOverrideMin}
+              onChange={bufferOverrideMin => change({ bufferOverrideMin })}
+            />
+            {source === 'manual' && (
+              <RepeatField
+                weekdays={draft.repeatOn}
+                suggested={form.weekday}
+                error={errors.repeatOn}
+                onChange={repeatOn => change({ repeatOn })}
+                onOpened={() => scroller.current?.scrollToEnd()}
+              />
+            )}
+          </FormSection>
+        </>
+      )}
     </Screen>
   );
 }

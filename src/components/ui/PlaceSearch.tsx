@@ -4,7 +4,6 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import {
   useContext,
-  useDeferredValue,
   useMemo,
   useRef,
   useState,
@@ -21,6 +20,7 @@ import {
   isSearchable,
   matchingPlaces,
 } from '../../helpers/placeSearch';
+import { useHasPainted } from '../../hooks/useHasPainted';
 import { usePlaceSearch } from '../../hooks/usePlaceSearch';
 import { spacing } from '../../theme/theme';
 import AppText from './AppText';
@@ -75,7 +75,7 @@ export default function PlaceSearch({
   const shortcuts = matches.slice(0, showShortcuts && isBlank ? SHORTCUTS : 0);
   const saved = matches.slice(shortcuts.length);
   // The rest follow the first paint, while the screen is still sliding in.
-  const rowCount = useDeferredValue(MAX_SAVED_ROWS, FIRST_SAVED_ROWS);
+  const rowCount = useHasPainted() ? MAX_SAVED_ROWS : FIRST_SAVED_ROWS;
 
   function handlePick(place: Destination): void {
     Keyboard.dismiss();

@@ -6,6 +6,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, type AccessibilityProps } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useTheme } from '../../context/ThemeContext';
+import { useHasPainted } from '../../hooks/useHasPainted';
 import { radius, spacing } from '../../theme/theme';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -29,6 +30,15 @@ export default function SwipeRow({
 }: Props): ReactElement {
   const { colors } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
+  // The gesture costs more to mount than the row, so it follows the first paint.
+  const canSwipe = useHasPainted();
+  const content = children({
+    accessibilityActions: [{ name: 'delete', label: deleteLabel }],
+    onAccessibilityAction: ({ nativeEvent }) => {
+      if (nativeEvent.actionName === 'delete') onDelete();
+    },
+  });
+  if (!canSwipe) return <>{content}</>;
 
   return (
     <Swipeable
@@ -54,12 +64,7 @@ export default function SwipeRow({
         </Touchable>
       )}
     >
-      {children({
-        accessibilityActions: [{ name: 'delete', label: deleteLabel }],
-        onAccessibilityAction: ({ nativeEvent }) => {
-          if (nativeEvent.actionName === 'delete') onDelete();
-        },
-      })}
+      {content}
     </Swipeable>
   );
 }

@@ -9,7 +9,6 @@ import NoHistory from '../../components/history/NoHistory';
 import RateCard from '../../components/history/RateCard';
 import ResultList from '../../components/history/ResultList';
 import Screen from '../../components/ui/Screen';
-import { tallyByDestination } from '../../domain/history/breakdowns';
 import { tallyOf } from '../../domain/history/tally';
 import { useHistory } from '../../hooks/useHistory';
 
@@ -17,11 +16,6 @@ export default function HistoryScreen(): ReactElement {
   const results = useHistory();
   const [placeId, setPlaceId] = useState<string | null>(null);
   const [isPicking, setIsPicking] = useState(false);
-  const destinations = useMemo(() => tallyByDestination(results), [results]);
-  const chosen = destinations.find(place => place.placeId === placeId);
-  // A filter ends with its destination's last trip, or a later trip would revive it.
-  if (placeId !== null && !chosen) setPlaceId(null);
-
   const shown = useMemo(
     () =>
       placeId === null
@@ -29,6 +23,8 @@ export default function HistoryScreen(): ReactElement {
         : results.filter(result => result.placeId === placeId),
     [results, placeId]
   );
+  // A filter ends with its destination's last trip, or a later trip would revive it.
+  if (placeId !== null && shown.length === 0) setPlaceId(null);
   const tally = useMemo(() => tallyOf(shown), [shown]);
 
   function handlePick(picked: string): void {
@@ -52,7 +48,7 @@ export default function HistoryScreen(): ReactElement {
     <Screen title="History" header="tab" body="list">
       {isPicking ? (
         <DestinationPicker
-          destinations={destinations}
+          results={results}
           onPick={handlePick}
           onCancel={() => setIsPicking(false)}
         />
@@ -62,7 +58,7 @@ export default function HistoryScreen(): ReactElement {
           header={
             <>
               <DestinationFilter
-                name={chosen?.name}
+                name={placeId === null ? undefined : shown[0]?.placeName}
                 onPress={() => setIsPicking(true)}
                 onClear={() => setPlaceId(null)}
               />
