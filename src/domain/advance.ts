@@ -3,7 +3,7 @@
 
 import { withdrawUnchosen } from './calendar/sync';
 import { rewindMovement } from './movement/applyFixes';
-import { settlePins } from './movement/watch';
+import { settlePins } from './movement/pins';
 import { withoutRecords, type Situation, type State } from './state';
 import { MINUTE } from './time';
 import { expireTrips } from './trips/finish';

@@ -3,6 +3,7 @@
 
 import isEqual from 'fast-deep-equal';
 import { CommandError } from './errors';
+import { metresBetween, type Point } from './geo';
 import { everyPermission, type Permissions } from './permissions';
 import type { Lookup } from './records/lookup';
 import type { Place } from './records/place';
@@ -142,6 +143,18 @@ export function placeOf(state: State, trip: Trip): Place | null {
   return trip.placeId === null
     ? null
     : (state.places.get(trip.placeId) ?? null);
+}
+
+/** Wider than the arrival circle, since two addresses can name one building. */
+const SAME_SITE_M = 200;
+
+export function isAtSite(
+  state: State,
+  trip: Trip,
+  point: Point | null | undefined
+): boolean {
+  const place = placeOf(state, trip);
+  return !!place && !!point && metresBetween(point, place) <= SAME_SITE_M;
 }
 
 export function nameOf(state: State, trip: Trip): string {

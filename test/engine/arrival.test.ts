@@ -1,6 +1,7 @@
 // How trips end, and what they leave in the history.
 
 import { HOUR, MINUTE, SECOND } from '../../src/domain/time';
+import { draftOf } from '../../src/helpers/tripDrafts';
 import {
   at,
   history,
@@ -221,4 +222,47 @@ test('an iPhone that slept through the alert still records the drive', async () 
   expect(await history(phone)).toMatchObject([
     { outcome: 'arrived', deltaMin: -5 },
   ]);
+});
+
+test.each([160, 210])(
+  'a repeating walk of %i m alerts, and arrives after it began',
+  async metres => {
+    const school = spot('School', metres);
+    const phone = await phoneWithTrip({}, { to: school, repeatOn: [1, 2] });
+    await phone.engine.cancelTrip(phone.view.active.id);
+    await phone.lock();
+    await phone.advanceTo(at('08:53', 1));
+    phone.movement.walk(school);
+    await phone.advance(5 * MINUTE);
+    expect(phone.log.firedAt('leaveNow')).toEqual([at('08:35', 1)]);
+    expect(await history(phone)).toMatchObject([{ deltaMin: -6 }]);
+  }
+);
+
+test('an early minute at the door is an arrival, also on fixes with no speed', async () => {
+  const phone = await phoneWithTrip({}, { to: SCHOOL });
+  const measure = phone.location.measure.bind(phone.location);
+  phone.location.measure = () => ({ ...measure(), speedMps: null });
+  await phone.advanceTo(at('08:20'));
+  phone.movement.drive(SCHOOL);
+  await phone.advanceTo(at('08:26'));
+  phone.movement.drive(OFFICE);
+  await phone.advanceTo(at('08:40'));
+  expect(await history(phone)).toMatchObject([{ deltaMin: -35 }]);
+});
+
+test('after an edit made offline, passing the old destination is no arrival', async () => {
+  const phone = await phoneWithTrip({}, { to: spot('Old', 3000) });
+  await phone.setAirplaneMode(true);
+  const draft = {
+    ...draftOf(phone.view.active),
+    destination: { ...OFFICE, placeId: null },
+  };
+  await phone.engine.confirmTrip(draft, await phone.engine.previewTrip(draft), {
+    typedMin: 20,
+  });
+  await phone.advanceTo(at('08:50'));
+  phone.movement.drive(OFFICE);
+  await phone.advanceTo(at('09:20'));
+  expect(await history(phone)).toMatchObject([{ deltaMin: 10 }]);
 });

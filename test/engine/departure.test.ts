@@ -227,3 +227,28 @@ test('a long walk that begins towards the destination still gets both alerts', a
   await phone.advanceTo(at('08:50'));
   expect(kindsFired(phone)).toEqual(['stillGoing', 'leaveNow']);
 });
+
+test('a jump on the very fix that pins the origin departs nothing', async () => {
+  const phone = await phoneWithTrip({ position: spot('Jump', 9000, 180) });
+  phone.movement.stay(HOME);
+  await phone.advanceTo(at('08:36'));
+  expect(phone.log.plans.filter(plan => plan.underWayTo)).toEqual([]);
+});
+
+test.each([3, 1.4])(
+  'a lap at %d m/s that wakes a suspended iPhone costs no alert',
+  async speed => {
+    const phone = await phoneWithTrip(
+      { platform: 'ios' },
+      { arriveBy: at('09:00', 1) }
+    );
+    await phone.lock();
+    await phone.advanceTo(at('07:00', 1));
+    phone.movement.drive(
+      [180, 90, 0].map(bearing => spot('', 700, bearing)).concat(HOME),
+      speed
+    );
+    await phone.advanceTo(at('08:40', 1));
+    expect(phone.log.firedAt('leaveNow')).toEqual([at('08:35', 1)]);
+  }
+);

@@ -38,6 +38,7 @@ const STEPS = {
   event({ phone }, n) {
     phone.calendar.add({
       title: `Event ${n}`,
+      coordinates: pick([null, HOME, ...PLACES], n),
       startsAt: phone.now + (20 + n) * MINUTE,
     });
     return phone.wake('calendar');
@@ -74,8 +75,7 @@ async function checkInvariants({ phone, added }) {
   const leaveNows = alerts => alerts.filter(({ kind }) => kind === 'leaveNow');
   // Whether a trip to where the user already is keeps its alert depends on the last fix.
   const booked = leaveNows(phone.notifications.booked).filter(
-    ({ id }) =>
-      !queue.some(trip => trip.dormant === 'there' && id.startsWith(trip.id))
+    ({ id }) => !queue.some(trip => trip.dormant && id.startsWith(trip.id))
   );
   const fired = phone.log.alerts.map(alert => alert.id);
   const idOf = trip => `${trip.id}.${trip.revision}.leaveNow`;
@@ -90,6 +90,12 @@ async function checkInvariants({ phone, added }) {
     )
   );
   expect(new Set(fired).size).toBe(fired.length);
+
+  const perInstant = new Map();
+  phone.log.routes.forEach(({ at }) =>
+    perInstant.set(at, (perInstant.get(at) ?? 0) + 1)
+  );
+  expect(Math.max(0, ...perInstant.values())).toBeLessThan(60);
 }
 
 test('no trip, result or leave-now is lost or doubled', async () => {

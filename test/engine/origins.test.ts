@@ -21,12 +21,13 @@ async function phoneAt(position, options = {}) {
     ...options,
   });
   timeByDistance(phone);
-  const invite = async (coordinates, time, days = 0) => {
+  const invite = async (coordinates, time, days = 0, lengthMin = 60) => {
     const event = phone.calendar.add({
       title: time,
       location: '',
       coordinates,
       startsAt: at(time, days),
+      endsAt: at(time, days) + lengthMin * MINUTE,
     });
     await phone.wake('calendar');
     return event;
@@ -58,6 +59,37 @@ describe('meetings at the user’s own office', () => {
     phone.movement.drive(spot('Café', 9000));
     await phone.advanceTo(at('09:55'));
     expect(phone.log.alarms).toMatchObject([{ at: at('09:50') }]);
+  });
+
+  test('follow an iPhone that drives off while suspended', async () => {
+    const { phone, invite } = await phoneAt(OFFICE, { platform: 'ios' });
+    await invite(OFFICE, '15:00');
+    await phone.lock();
+    await phone.advanceTo(at('13:10'));
+    phone.movement.drive(HOME);
+    await phone.advanceTo(at('14:40'));
+    expect(kindsFired(phone)).toContain('leaveNow');
+  });
+
+  test('do not keep another trip from departing, or ring on its way', async () => {
+    const { phone, invite } = await phoneAt(OFFICE);
+    await invite(OFFICE, '10:00', 0, 15);
+    await phone.user.addTrip({ to: spot('Client', 0), arriveBy: at('10:20') });
+    await phone.advanceTo(at('09:55'));
+    phone.movement.drive(HOME);
+    await phone.advance(3 * MINUTE);
+    expect(phone.view.underWay).toMatchObject([{ name: 'Client' }]);
+    expect(phone.log.alarms).toHaveLength(1);
+  });
+
+  test('are not taken for granted on a very vague fix', async () => {
+    const gym = spot('Gym', 2400);
+    const { phone, invite } = await phoneAt(gym);
+    await invite(gym, '12:00');
+    phone.location.accuracyM = 3000;
+    phone.movement.drive(HOME);
+    await phone.advanceTo(at('11:58'));
+    expect(phone.log.firedAt('leaveNow')).toEqual([at('11:51')]);
   });
 
   test('at the time of the commute are one journey with it', async () => {
@@ -128,4 +160,56 @@ test('without location, "I’ve arrived" moves the start of today’s trips only
     at('17:50'),
     at('08:35', 1),
   ]);
+});
+
+test('tomorrow’s commute comes right again after an afternoon further away', async () => {
+  const { phone } = await phoneAt(HOME);
+  await phone.user.addTrip({ ...COMMUTE, arriveBy: at('09:00', 1) });
+  await phone.lock();
+  phone.movement.stay(spot('Coast', 36_000, 180));
+  await phone.advanceTo(at('15:00'));
+  phone.movement.stay(HOME);
+  await phone.advanceTo(at('20:00'));
+  expect(phone.view.active.leaveAt).toBe(at('08:35', 1));
+});
+
+test('a pick-up gets its alert when the drop-off there was never seen to arrive', async () => {
+  const { phone, invite } = await phoneAt(HOME);
+  await invite(OFFICE, '09:00', 0, 10);
+  await invite(OFFICE, '10:30', 0, 10);
+  await phone.advanceTo(at('08:35'));
+  phone.movement.drive([spot('Kerb', 11_800), HOME]);
+  await phone.advanceTo(at('10:10'));
+  expect(phone.log.alarms).toMatchObject([
+    { at: at('08:35') },
+    { at: at('10:05') },
+  ]);
+});
+
+test('two trips to one place are both timed from home', async () => {
+  const { phone } = await phoneAt(HOME);
+  await phone.user.addTrip({ to: OFFICE, arriveBy: at('09:00') });
+  await phone.user.addTrip({ to: OFFICE, arriveBy: at('15:15') });
+  expect(bookedAt(phone, 'leaveNow')).toEqual([at('08:35'), at('14:50')]);
+});
+
+test('going straight to the second event makes no flood of requests', async () => {
+  const { phone, invite } = await phoneAt(HOME);
+  await invite(SCHOOL, '09:00', 0, 30);
+  await invite(OFFICE, '10:00');
+  await phone.advanceTo(at('08:45'));
+  phone.movement.drive(OFFICE);
+  await phone.advanceTo(at('10:00'));
+  expect(phone.log.routes.length).toBeLessThan(100);
+});
+
+test('without "always", an event that was travelled to is in the history', async () => {
+  const { phone, invite } = await phoneAt(HOME, {
+    permissions: { locationAlways: 'blocked' },
+  });
+  await invite(OFFICE, '09:00');
+  await phone.advanceTo(at('08:35'));
+  phone.movement.drive(OFFICE);
+  await phone.advanceTo(at('09:05'));
+  expect(await history(phone)).toMatchObject([{ outcome: 'noArrival' }]);
 });

@@ -2,6 +2,7 @@
 
 import { totalBufferMin } from '../../src/domain/countdown';
 import { DAY, HOUR, MINUTE } from '../../src/domain/time';
+import { draftOf } from '../../src/helpers/tripDrafts';
 import { at, bookedAt, OFFICE, openPhone, phoneWithTrip } from './setUp';
 
 const MONDAY_12 = [null, 12, null, null, null, null, null];
@@ -214,6 +215,22 @@ test('the chosen alternate is the one that is timed, until it closes', async () 
     routeIndex: 0,
     routeChanged: true,
   });
+});
+
+test('confirming the same alternate under a new number repeats no alert', async () => {
+  const phone = await phoneWithTrip({ paid: true }, { routeIndex: 1 });
+  await phone.advanceTo(at('08:40'));
+  const draft = draftOf(phone.view.active);
+  const preview = await phone.engine.previewTrip(draft);
+  const [main, chosen, other] = preview.routes;
+  const reordered = {
+    ...preview,
+    routes: [main, other, chosen],
+    routeIndex: 2,
+  };
+  await phone.engine.confirmTrip(draft, reordered, { routeIndex: 2 });
+  await phone.advance(MINUTE);
+  expect(phone.log.firedAt('leaveNow')).toHaveLength(1);
 });
 
 describe('access', () => {

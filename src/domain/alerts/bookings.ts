@@ -2,8 +2,9 @@
 // that one which has fired never fires again, whatever restarts follow.
 
 import { ALREADY_THERE_LEAD } from '../movement/arrival';
+import { showsPresence } from '../movement/whereabouts';
 import type { AlertKind, Booking, Trip } from '../records/trip';
-import { patched, type Situation, type State } from '../state';
+import { patched, placeOf, type Situation, type State } from '../state';
 import { HOUR, MINUTE, SECOND } from '../time';
 import { afterQuietHours } from './quietHours';
 
@@ -106,7 +107,12 @@ function wantedTimes(state: State, trip: Trip, situation: Situation): Times {
   if (trip.dormant) {
     // The user may go out while the app is not running, so only a late fix will do.
     const fix = state.whereabouts?.trusted;
-    const isSeenThere = fix && leaveAt - fix.at <= ALREADY_THERE_LEAD;
+    const place = placeOf(state, trip);
+    const isSeenThere =
+      fix &&
+      place &&
+      leaveAt - fix.at <= ALREADY_THERE_LEAD &&
+      showsPresence(fix, place);
     return trip.dormant === 'covered' || isSeenThere
       ? {}
       : { leaveNow: Math.max(now, leaveAt) };

@@ -34,6 +34,8 @@ export function chosenCalendars({ settings }: State): string[] {
 
 /** A trip that the user confirmed is theirs, and stays. */
 export function withdrawUnchosen(state: State): State {
+  // Settings that could not be read have turned nothing off.
+  if (state.settings.calendarIds === null) return state;
   const chosen = new Set(chosenCalendars(state));
   return dropTrips(
     state,

@@ -8,8 +8,9 @@ import { deadlineOf } from '../trips/finish';
 import { startDue } from '../trips/queue';
 import { judgeArrival, judgePresence } from './arrival';
 import { judgeDeparture } from './departure';
+import { settlePins } from './pins';
 import { judgeErrand } from './resume';
-import { currentWatch, settlePins } from './watch';
+import { currentWatch } from './watch';
 import { withFix } from './whereabouts';
 
 function underWay(state: State, tripId: string, at: number): Trip | undefined {

@@ -2,18 +2,33 @@
 
 import { metresBetween, type Fix, type Point } from '../geo';
 import type { Trip } from '../records/trip';
-import { latestLeave, placeOf, type Situation, type State } from '../state';
-import { HOUR, MINUTE } from '../time';
+import {
+  latestLeave,
+  patched,
+  placeOf,
+  putTrip,
+  type Situation,
+  type State,
+} from '../state';
+import { HOUR, MINUTE, SECOND } from '../time';
 import { finishTrip, type Ending } from '../trips/finish';
+import { pinAtArrival } from './pins';
 import { resume } from './resume';
-import { pinAtArrival, type Watch } from './watch';
-import { hasStopped, isAccurate, isOutside } from './whereabouts';
+import type { Watch } from './watch';
+import {
+  ARRIVAL_RADIUS_M,
+  hasStopped,
+  isAccurate,
+  isOutside,
+  isStanding,
+  REST_RADIUS_M,
+} from './whereabouts';
 
-export const ARRIVAL_RADIUS_M = 150;
 export const ALREADY_THERE_LEAD = 10 * MINUTE;
 
 const LONGEST_GAP = 15 * MINUTE;
-const STANDING_MPS = 0.5;
+const SHORTEST_STAY = 45 * SECOND;
+const SLOWEST_PASS = 5 * MINUTE;
 
 /** The pin or the route's end, whichever the fix is at. Large sites have both. */
 function doorReached(state: State, trip: Trip, fix: Fix): Point | undefined {
@@ -60,12 +75,18 @@ function arrive(
 }
 
 /** Before the alert is due, going past the door must not end the trip. */
-function isPassing(state: State, trip: Trip, fix: Fix): boolean {
+function mayBePassing(
+  state: State,
+  trip: Trip,
+  fix: Fix,
+  since: number
+): boolean {
   const early = latestLeave(trip) - fix.at;
-  const isStanding = fix.speedMps !== null && fix.speedMps < STANDING_MPS;
-  if (early <= 0 || (early <= HOUR && isStanding)) return false;
+  const stayed = fix.at - since;
+  if (early <= 0) return false;
+  if (early <= HOUR) return !isStanding(fix) && stayed < SHORTEST_STAY;
   const known = state.whereabouts;
-  return known?.latest !== fix || !hasStopped(known);
+  return stayed < SLOWEST_PASS && !(known?.latest === fix && hasStopped(known));
 }
 
 /** For a departed trip. `previousAt` is when the phone was seen before the fix. */
@@ -77,15 +98,24 @@ export function judgeArrival(
   situation: Situation
 ): State {
   const door = doorReached(state, trip, fix);
-  if (!door || isPassing(state, trip, fix)) return state;
+  if (!door) {
+    const hasGoneOn = isAccurate(fix) && fix.at > previousAt;
+    return hasGoneOn
+      ? putTrip(state, patched(trip, { atDoorSince: null }))
+      : state;
+  }
+  const arrivedAt = Math.min(fix.at, trip.atDoorSince ?? Infinity);
+  if (mayBePassing(state, trip, fix, arrivedAt)) {
+    return putTrip(state, patched(trip, { atDoorSince: arrivedAt }));
+  }
   const unseenFrom = Math.max(previousAt, trip.pin?.at ?? trip.departedAt ?? 0);
   const provesNoTime =
-    fix.at - unseenFrom > LONGEST_GAP &&
+    arrivedAt - unseenFrom > LONGEST_GAP &&
     unseenFrom < trip.arriveBy &&
-    fix.at > trip.arriveBy;
+    arrivedAt > trip.arriveBy;
   const ending: Ending = provesNoTime
     ? { trip, outcome: 'noArrival', arrivedAt: null, travelled: true }
-    : { trip, outcome: 'arrived', arrivedAt: fix.at, travelled: true };
+    : { trip, outcome: 'arrived', arrivedAt, travelled: true };
   return arrive(state, ending, door, situation);
 }
 
@@ -112,8 +142,11 @@ export function judgePresence(
   const travelled = [pin, trip.estimate?.from].some(
     start => start && metresBetween(start, door) > ARRIVAL_RADIUS_M
   );
-  const arrivedAt =
-    travelled && pin ? Math.max(known.rest.since, pin.at) : fix.at;
+  // Someone who walked over early has been resting here since.
+  const { rest } = known;
+  const isNewRest =
+    pin && rest.since > pin.at && metresBetween(rest, pin) > REST_RADIUS_M;
+  const arrivedAt = isNewRest ? rest.since : fix.at;
   return arrive(
     state,
     { trip, outcome: 'arrived', arrivedAt, travelled },

@@ -12,10 +12,9 @@ import {
   type State,
 } from '../state';
 import { finishTrip } from '../trips/finish';
-import { ARRIVAL_RADIUS_M } from './arrival';
 import { depart } from './departure';
 import { resume } from './resume';
-import { withFix } from './whereabouts';
+import { ARRIVAL_RADIUS_M, withFix } from './whereabouts';
 
 export function markLeft(state: State, trip: Trip, now: number): State {
   return isWaiting(trip) ? depart(state, trip, now) : state;

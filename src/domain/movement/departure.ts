@@ -7,15 +7,17 @@ import { isActive, patched, placeOf, putTrip, type State } from '../state';
 import { SECOND } from '../time';
 import { startNext } from '../trips/queue';
 import type { Watch } from './watch';
-import { isMoving, isOutside } from './whereabouts';
+import { isMoving, isOutside, surelyFrom } from './whereabouts';
 
 /** Two sources can report one reading under slightly different times. */
 const ECHO = 10 * SECOND;
+const FASTEST_MPS = 70;
 
 export function depart(state: State, trip: Trip, at: number): State {
   const departed = putTrip(state, {
     ...trip,
     state: 'departed',
+    dormant: null,
     departedAt: at,
     alerts: {},
     outside: null,
@@ -51,6 +53,15 @@ export function judgeDeparture(
     const stillWaiting =
       isLate && outside ? { ...outside, after: fix.at } : null;
     return putTrip(state, patched(trip, { outside: stillWaiting }));
+  }
+  // One of the two is a jump, and nothing yet says which. The next fix pins anew.
+  const seconds = (fix.at - pin.at) / SECOND;
+  if (
+    latestAt === pin.at &&
+    !isMoving(fix) &&
+    surelyFrom(fix, pin) > FASTEST_MPS * seconds
+  ) {
+    return putTrip(state, { ...trip, pin: null });
   }
   if (outside || isMoving(fix)) {
     const leftAt = Math.min(fix.at, outside?.fix.at ?? Infinity);

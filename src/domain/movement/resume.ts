@@ -17,6 +17,7 @@ export function resume(state: State, trip: Trip, pin: Trip['pin']): State {
     ...rearmed(trip),
     state: 'queued',
     departedAt: null,
+    atDoorSince: null,
     progress: 'none',
     pin,
   };

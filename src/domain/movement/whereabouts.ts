@@ -5,10 +5,13 @@ import type { Whereabouts } from '../records/whereabouts';
 import { MINUTE } from '../time';
 
 export const ORIGIN_RADIUS_M = 300;
+export const ARRIVAL_RADIUS_M = 150;
 
 const ACCURATE_M = 100;
+const INDOOR_ACCURACY_M = 200;
 const MOVING_MPS = 2;
-const REST_RADIUS_M = 75;
+const STANDING_MPS = 0.5;
+export const REST_RADIUS_M = 75;
 /** After a longer silence, a distant fix is no surprise. */
 const JUMP_MEMORY = 10 * MINUTE;
 
@@ -21,6 +24,10 @@ export function isMoving(fix: Fix): boolean {
   return fix.speedMps !== null && fix.speedMps > MOVING_MPS;
 }
 
+export function isStanding(fix: Fix): boolean {
+  return fix.speedMps !== null && fix.speedMps < STANDING_MPS;
+}
+
 /** The least that the phone can be from the point, given the fix's accuracy. */
 export function surelyFrom(fix: Fix, point: Point): number {
   return metresBetween(fix, point) - fix.accuracyM;
@@ -30,14 +37,24 @@ export function isOutside(fix: Fix, origin: Point): boolean {
   return surelyFrom(fix, origin) > ORIGIN_RADIUS_M;
 }
 
+/** Looser than an arrival, since fixes are vague indoors. */
+export function showsPresence(fix: Fix, place: Point): boolean {
+  const slack = isAccurate(fix) ? 0 : fix.accuracyM / 2;
+  return (
+    fix.accuracyM <= INDOOR_ACCURACY_M &&
+    metresBetween(fix, place) <= ARRIVAL_RADIUS_M + slack
+  );
+}
+
 function trustedAfter({ latest, trusted }: Whereabouts, fix: Fix): Fix {
-  // A vague fix that agrees with a sharp one only confirms it.
+  // A vague fix that agrees with a sharp one can confirm it, but not improve on it.
   if (
     !isAccurate(fix) &&
     isAccurate(trusted) &&
     surelyFrom(fix, trusted) <= 0
   ) {
-    return { ...trusted, at: fix.at };
+    if (fix.accuracyM <= INDOOR_ACCURACY_M) return { ...trusted, at: fix.at };
+    if (fix.at - trusted.at < JUMP_MEMORY) return trusted;
   }
   const looksLikeJump =
     !isMoving(fix) &&

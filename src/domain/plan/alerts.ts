@@ -3,7 +3,7 @@
 import { currentBookings } from '../alerts/bookings';
 import { alertText, TEST_ALERT_TEXT } from '../alerts/wording';
 import type { AlertKind, Trip } from '../records/trip';
-import { nameOf, type Situation, type State } from '../state';
+import { isWaiting, nameOf, type Situation, type State } from '../state';
 import { HOUR } from '../time';
 import { surfaceName } from './snapshot';
 import type { PlannedAlarm, PlannedAlert } from './types';
@@ -58,17 +58,19 @@ export function plannedAlerts(
   return [...alerts, ...testAlerts(state, now)];
 }
 
-/** A guess from the calendar and an old position must not ring through silence. */
-function deservesAlarm(trip: Trip, at: number): boolean {
-  if (trip.dormant) return false;
+/** A guess from the calendar must not ring through silence unless it is a good one. */
+function deservesAlarm(trip: Trip, at: number, underWay: Trip[]): boolean {
+  if (trip.confirmed || trip.source !== 'calendar') return true;
   const originAge = at - (trip.estimate?.from?.at ?? at);
-  return trip.confirmed || trip.source !== 'calendar' || originAge <= HOUR;
+  const isPassedOver = underWay.some(other => other.arriveBy > trip.arriveBy);
+  return originAge <= HOUR && !trip.dormant && !isPassedOver;
 }
 
 export function plannedAlarms(state: State, now: number): PlannedAlarm[] {
+  const underWay = state.trips.filter(trip => !isWaiting(trip));
   const alarms = state.trips.flatMap(trip => {
     const at = trip.alerts.leaveNow?.at;
-    if (at === undefined || !deservesAlarm(trip, at)) return [];
+    if (at === undefined || !deservesAlarm(trip, at, underWay)) return [];
     const title = `Leave now for ${surfaceName(state, trip)}`;
     return { id: alertId(trip, 'leaveNow', at), at, title };
   });

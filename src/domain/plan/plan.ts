@@ -26,7 +26,7 @@ export function planOf(
     snapshot,
     reloadWidgets: widgetsNeedReload(onWidgets, snapshot, situation),
     alarms: plannedAlarms(state, now),
-    fences: plannedFences(state),
+    fences: plannedFences(state, now),
     location: locationNeed(state, situation),
     // The extra minute lets the engine close the last trip itself.
     liveUntil:

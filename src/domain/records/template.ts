@@ -1,7 +1,7 @@
 // A trip that repeats at a wall-clock time on chosen weekdays.
 
 import * as z from 'zod';
-import { spotSchema } from '../geo';
+import { pointSchema, spotSchema } from '../geo';
 import {
   bufferMinSchema,
   modeSchema,
@@ -13,6 +13,8 @@ export const templateSchema = z.object({
   id: z.string(),
   placeId: z.string(),
   origin: spotSchema.nullable(),
+  /** Where the phone was when it was confirmed, or when it last departed. */
+  usualStart: pointSchema.nullable(),
   arriveTime: timeOfDaySchema,
   weekdays: weekdaysSchema,
   mode: modeSchema,
@@ -23,4 +25,6 @@ export const templateSchema = z.object({
 });
 export type Template = z.infer<typeof templateSchema>;
 
-export type TemplateChange = Partial<Omit<Template, 'id' | 'firstDay'>>;
+export type TemplateChange = Partial<
+  Omit<Template, 'id' | 'firstDay' | 'usualStart'>
+>;

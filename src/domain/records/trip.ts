@@ -52,8 +52,11 @@ export const tripSchema = z.object({
   confirmed: z.boolean(),
   important: z.boolean(),
   addressIssue: z.enum(['pending', 'notFound', 'area', 'tooFar']).nullable(),
-  /** It needs no journey: the user is `there`, or another trip has it `covered`. */
-  dormant: z.enum(['there', 'covered']).nullable(),
+  /**
+   * An event that needs no journey: the user is `there`, is `expected` there by
+   * then, or is `covered` by the alert of another trip to the same place.
+   */
+  dormant: z.enum(['there', 'expected', 'covered']).nullable(),
   /** Sorts the queue. It starts as arriveBy, and reordering swaps the values. */
   queueOrder: z.number(),
   routeIndex: z.int().min(0),
@@ -65,7 +68,7 @@ export const tripSchema = z.object({
   estimate: estimateSchema.nullable(),
   /** Why the last refresh failed, if it did. */
   failure: z.enum(FAILURES).nullable(),
-  /** When the last two refreshes began, oldest first. */
+  /** When the latest refreshes began, oldest first. */
   attempts: z.array(z.number()),
   /** The origin that was last asked about, so that a new one is noticed. */
   askedFrom: pointSchema.extend({ isPhone: z.boolean() }).nullable(),
@@ -85,6 +88,8 @@ export const tripSchema = z.object({
   /** One fix outside the origin, awaiting a second, and the time of the one before. */
   outside: z.object({ fix: fixSchema, after: z.number() }).nullable(),
   departedAt: z.number().nullable(),
+  /** When an early phone reached the door, while it may only be passing. */
+  atDoorSince: z.number().nullable(),
   /** How far a departed phone has got: off the origin, then nearer the destination. */
   progress: z.enum(['none', 'away', 'nearer']),
 });

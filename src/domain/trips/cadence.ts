@@ -19,6 +19,9 @@ import type { TripOrigin } from './origin';
 /** An origin this far from the last one is another origin. */
 export const ORIGIN_SHIFT_M = 300;
 
+/** Requests in a minute for a trip that the user is moving about the queue. */
+export const MAX_BURST = 8;
+
 /** A last reading, late enough to be fresh and early enough to beat the alert. */
 const LAST_LOOK_LEAD = 10 * SECOND;
 const LEAST_GAP = 30 * SECOND;
@@ -52,8 +55,8 @@ export function staleAt(trip: Trip): number | null {
 }
 
 /** However often the app wakes, a trip gets two requests a minute. */
-export function earliestRefresh({ attempts }: Trip): number {
-  return (attempts.at(-2) ?? -Infinity) + MINUTE;
+export function earliestRefresh({ attempts }: Trip, perMinute = 2): number {
+  return (attempts.at(-perMinute) ?? -Infinity) + MINUTE;
 }
 
 function dueByTime(
@@ -94,7 +97,7 @@ export function refreshDueAt(
   const shift = metresBetween(askedFrom, origin);
   if (shift > ORIGIN_SHIFT_M) {
     const isRechained = !askedFrom.isPhone || origin.kind !== 'phone';
-    if (isRechained) return now;
+    if (isRechained) return earliestRefresh(trip, MAX_BURST);
     if (trip.arriveBy - now <= DAY || shift > RELOCATED_M) {
       const isOnTheMove =
         state.whereabouts && isMoving(state.whereabouts.latest);

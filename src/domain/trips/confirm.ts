@@ -15,6 +15,7 @@ import {
   placeOf,
   putTrip,
   requireTrip,
+  withoutRecords,
   withRecords,
   type Situation,
   type State,
@@ -30,6 +31,7 @@ import type { RouteChoice, TripPreview } from '../view';
 import { decodeLine } from './alternates';
 import { createTrip, movedTo, rearmed, rerouted } from './create';
 import { trafficQuestion, typedEstimate, withReply } from './estimate';
+import { rememberStart } from './likelyStart';
 import { startSoonest } from './queue';
 import { retimeTrips } from './retime';
 
@@ -78,6 +80,7 @@ function repeated(
     bufferOverrideMin,
     weekdays,
     arriveTime: timeOfDay(trip.arriveBy, zone),
+    usualStart: null,
     active: true,
     firstDay: day,
   };
@@ -112,7 +115,14 @@ export function withDraft(
   const trip = { ...edited(before, draft, place.id), placeId: place.id };
 
   let next = putTrip(
-    { ...state, places: withRecords(state.places, [place]) },
+    {
+      ...state,
+      places: withRecords(state.places, [place]),
+      lines: withoutRecords(
+        state.lines,
+        line => line.id === id && !trip.estimate
+      ),
+    },
     trip
   );
   if (before.event && before.placeId !== place.id) {
@@ -152,7 +162,7 @@ function withChoice(
   if (!route || !place || !preview.origin) return putTrip(state, trip);
 
   const { routeIndex } = choice;
-  const chosen = routeIndex === trip.routeIndex ? trip : rerouted(trip);
+  const chosen = routeIndex === preview.routeIndex ? trip : rerouted(trip);
   const origin = { ...preview.origin, seenAt: null };
   const question = trafficQuestion(
     state,
@@ -192,8 +202,9 @@ export function confirmDraft(
     choice,
     situation.now
   );
+  const start = preview.origin?.kind === 'phone' ? preview.origin : null;
   return startSoonest(
-    retimeTrips(timed, situation),
+    retimeTrips(rememberStart(timed, draft.id, start), situation),
     ({ id }) => id === draft.id
   );
 }

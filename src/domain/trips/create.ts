@@ -41,6 +41,7 @@ export function createTrip(
     pin: null,
     outside: null,
     departedAt: null,
+    atDoorSince: null,
     progress: 'none',
     ...fields,
   };

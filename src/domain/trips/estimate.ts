@@ -9,7 +9,7 @@ import type { Trip } from '../records/trip';
 import { isWaiting, mapTrips, type State } from '../state';
 import { isProAt } from '../tier';
 import { MINUTE, SECOND } from '../time';
-import { ORIGIN_SHIFT_M } from './cadence';
+import { MAX_BURST, ORIGIN_SHIFT_M } from './cadence';
 import { rearmed } from './create';
 import type { TripOrigin } from './origin';
 
@@ -115,7 +115,7 @@ export function withReply(
     ...trip,
     attempts: [...trip.attempts, question.askedAt]
       .filter(at => at <= question.askedAt)
-      .slice(-2),
+      .slice(-MAX_BURST),
     askedFrom: {
       ...pointOf(question.origin),
       isPhone: question.origin.kind === 'phone',

@@ -3,6 +3,7 @@
 import type { TripResult } from '../records/result';
 import type { Trip } from '../records/trip';
 import {
+  isAtSite,
   isInPlay,
   isWaiting,
   nameOf,
@@ -14,8 +15,8 @@ import {
 import { HOUR, localDay, MINUTE, weekdayOf, type Zone } from '../time';
 import { trafficMinCaught } from './estimate';
 import { learnFromArrival } from './learned';
+import { rememberStart } from './likelyStart';
 import { dropTrips } from './queue';
-import { isAtSite } from './reach';
 import { markSpent } from './spent';
 
 const ARRIVAL_GRACE = 2 * HOUR;
@@ -69,7 +70,9 @@ function recordVisit(state: State, ending: Ending, result: TripResult): State {
           ending.arrivedAt,
           result.weekday
         );
-  return { ...state, places: withRecords(state.places, [learned]) };
+  const { occurrence, pin } = ending.trip;
+  const places = withRecords(state.places, [learned]);
+  return rememberStart({ ...state, places }, occurrence?.templateId, pin);
 }
 
 function recordEnding(state: State, ending: Ending, zone: Zone): State {
@@ -103,6 +106,17 @@ export function deadlineOf(trip: Trip): number {
   return isWaiting(trip) ? trip.arriveBy : trip.arriveBy + ARRIVAL_GRACE;
 }
 
+function expiryOf(state: State, trip: Trip): Ending {
+  const travelled = !isWaiting(trip);
+  const arrivedAt = trip.atDoorSince;
+  if (arrivedAt !== null)
+    return { trip, outcome: 'arrived', arrivedAt, travelled };
+  // With auto-end off, the origin has followed the phone there.
+  const gotThere = isAtSite(state, trip, trip.estimate?.from);
+  const outcome = travelled || gotThere ? 'noArrival' : 'missed';
+  return { trip, outcome, arrivedAt, travelled };
+}
+
 /** Waits for stored fixes, which may yet show that the trip was made. */
 export function expireTrips(state: State, situation: Situation): State {
   const seenUpTo = Math.min(situation.now, situation.caughtUpTo);
@@ -110,16 +124,9 @@ export function expireTrips(state: State, situation: Situation): State {
   const recorded = expired
     // A trip that was set aside was not the user's to miss.
     .filter(trip => isInPlay(trip) || !isWaiting(trip))
-    .reduce((next, trip) => {
-      const travelled = !isWaiting(trip);
-      // With auto-end off, the origin has followed the phone there.
-      const gotThere = isAtSite(state, trip, trip.estimate?.from);
-      const outcome = travelled || gotThere ? 'noArrival' : 'missed';
-      return recordEnding(
-        next,
-        { trip, outcome, arrivedAt: null, travelled },
-        situation.zone
-      );
-    }, state);
+    .reduce(
+      (next, trip) => recordEnding(next, expiryOf(state, trip), situation.zone),
+      state
+    );
   return close(recorded, expired, 'finished');
 }

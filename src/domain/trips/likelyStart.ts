@@ -1,36 +1,47 @@
 // Guesses where a later day's trip will start. An iPhone may not run again before
 // the alert is due, so tomorrow's commute must not be timed from the office.
 
-import { metresBetween, NEARBY_M, type Point } from '../geo';
+import { metresBetween, NEARBY_M, pointOf, type Point } from '../geo';
 import type { Trip } from '../records/trip';
-import { isWaiting, placeOf, type State } from '../state';
+import { placeOf, withRecords, type State } from '../state';
 
 /** Past this, the user has gone to another town and starts from there. */
 export const RELOCATED_M = 50_000;
 
 type Sighting = Point & { at: number };
 
-/** Returns a step to call for each trip, in queue order. */
-export function startGuesser(
+export function likelyStart(
   state: State,
-  position: Sighting
-): (trip: Trip) => Sighting {
-  const isTravelling = !state.trips.every(isWaiting);
-  const usualByTemplate = new Map<string | undefined, Sighting>();
+  trip: Trip,
+  position: Sighting,
+  isTravelling: boolean
+): Sighting {
+  const place = placeOf(state, trip);
+  if (!place || trip.addressIssue) return position;
+  const left = metresBetween(position, place);
+  const usual = state.templates.get(
+    trip.occurrence?.templateId ?? ''
+  )?.usualStart;
+  const isPartWay =
+    usual &&
+    left < metresBetween(usual, place) - NEARBY_M &&
+    metresBetween(usual, position) < RELOCATED_M;
+  if (isPartWay) return { ...usual, at: trip.createdAt };
+  return (
+    ((isTravelling || left <= NEARBY_M) && trip.estimate?.from) || position
+  );
+}
 
-  return trip => {
-    const templateId = trip.occurrence?.templateId;
-    const usual = trip.estimate?.from ?? usualByTemplate.get(templateId);
-    const place = placeOf(state, trip);
-    if (!usual || !place || trip.addressIssue) return position;
-    if (templateId) usualByTemplate.set(templateId, usual);
-
-    const left = metresBetween(position, place);
-    const isPartWay =
-      left < metresBetween(usual, place) - NEARBY_M &&
-      metresBetween(usual, position) < RELOCATED_M;
-    return isTravelling || left <= NEARBY_M || (templateId && isPartWay)
-      ? usual
-      : position;
+export function rememberStart(
+  state: State,
+  templateId: string | undefined,
+  start: Point | null
+): State {
+  const template = state.templates.get(templateId ?? '');
+  if (!template || !start) return state;
+  const usualStart = pointOf(start);
+  return {
+    ...state,
+    templates: withRecords(state.templates, [{ ...template, usualStart }]),
   };
 }

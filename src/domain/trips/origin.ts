@@ -4,6 +4,8 @@ import { pointOf, type Fix, type Point, type Spot } from '../geo';
 import { LIVE_WINDOW } from '../countdown';
 import type { Trip } from '../records/trip';
 import {
+  isAtSite,
+  isInPlay,
   isWaiting,
   latestLeave,
   placeOf,
@@ -12,7 +14,7 @@ import {
 } from '../state';
 import { localDay } from '../time';
 import type { Origin } from '../view';
-import { startGuesser } from './likelyStart';
+import { likelyStart } from './likelyStart';
 
 export interface TripOrigin extends Origin {
   /** When the phone was last seen there. Null if that does not matter. */
@@ -44,14 +46,16 @@ export function searchBias(state: State, situation: Situation): Point | null {
   return near && pointOf(near);
 }
 
-/** Of two trips that cannot both be made, neither follows the other. */
-function isAlternativeTo(before: Trip, { arriveBy }: Trip): boolean {
+/** Not if only one can be made, nor if it would lead from a place to itself. */
+function canFollow(state: State, before: Trip, trip: Trip): boolean {
+  const { arriveBy } = trip;
   const isOnlyInvited = isWaiting(before) && !before.confirmed;
+  const isDuring =
+    arriveBy > before.arriveBy && arriveBy < (before.event?.endsAt ?? 0);
   return (
-    arriveBy === before.arriveBy ||
-    (isOnlyInvited &&
-      arriveBy > before.arriveBy &&
-      arriveBy < (before.event?.endsAt ?? 0))
+    arriveBy !== before.arriveBy &&
+    !(isOnlyInvited && isDuring) &&
+    !isAtSite(state, trip, placeOf(state, before))
   );
 }
 
@@ -62,19 +66,20 @@ export function originsOf(
   const { now, zone } = situation;
   const position = phonePosition(state, situation);
   const today = localDay(now, zone);
-  const likelyStart = position && startGuesser(state, position);
+  const isTravelling = !state.trips.every(isWaiting);
 
   function unchained(trip: Trip, day: number): TripOrigin | null {
     const { startAddress } = state.settings;
     const isLater = day > today && latestLeave(trip) - now > LIVE_WINDOW;
     if (
-      !likelyStart ||
+      !position ||
       (day > today && state.permissions.location !== 'granted')
     ) {
       return startAddress && named(startAddress, 'startAddress');
     }
     const { lat, lon, at } =
-      trip.pin ?? (isLater ? likelyStart(trip) : position);
+      trip.pin ??
+      (isLater ? likelyStart(state, trip, position, isTravelling) : position);
     const seenAt = trip.pin ? position.at : at;
     return {
       lat,
@@ -92,7 +97,7 @@ export function originsOf(
     const day = localDay(trip.arriveBy, zone);
     const last = lastOfDay.get(day);
     const after =
-      (last && isAlternativeTo(last.trip, trip) ? last.after : last?.trip) ??
+      (last && !canFollow(state, last.trip, trip) ? last.after : last?.trip) ??
       null;
     const previousPlace = after && placeOf(state, after);
     if (trip.origin) {
@@ -112,7 +117,7 @@ export function originsOf(
     } else {
       origins.set(trip.id, unchained(trip, day));
     }
-    if (trip.addressIssue === null) lastOfDay.set(day, { trip, after });
+    if (isInPlay(trip)) lastOfDay.set(day, { trip, after });
   }
   return origins;
 }

@@ -1,25 +1,23 @@
 // Sets aside the trips that nobody is going to make: those too far away, and
-// those that need no journey. A trip that the user confirmed is never one.
+// events that need no journey. A trip that the user confirmed is never one.
 
-import { metresBetween, type Point } from '../geo';
+import { metresBetween, NEARBY_M } from '../geo';
+import { showsPresence } from '../movement/whereabouts';
 import type { Trip } from '../records/trip';
-import { isWaiting, patched, placeOf, type State } from '../state';
+import {
+  isAtSite,
+  isWaiting,
+  patched,
+  placeOf,
+  type Situation,
+  type State,
+} from '../state';
+import { localDay } from '../time';
 import type { TripOrigin } from './origin';
 
 const TOO_FAR_SEC = 5 * 3600;
 /** No road covers this in five hours, which tells the same while offline. */
 const TOO_FAR_M = 650_000;
-/** Wider than the arrival circle, since fixes are vague indoors. */
-const SAME_SITE_M = 200;
-
-export function isAtSite(
-  state: State,
-  trip: Trip,
-  point: Point | null | undefined
-): boolean {
-  const place = placeOf(state, trip);
-  return !!place && !!point && metresBetween(point, place) <= SAME_SITE_M;
-}
 
 function isTooFar(
   state: State,
@@ -36,9 +34,19 @@ function isTooFar(
   );
 }
 
+/** It takes leaving the neighbourhood to undo this, so its edge does not flicker. */
+function isThere(state: State, trip: Trip, origin: TripOrigin | null): boolean {
+  const place = placeOf(state, trip);
+  if (!place || !origin || origin.after) return false;
+  if (trip.dormant === 'there') return metresBetween(origin, place) <= NEARBY_M;
+  const fix = origin.kind === 'phone' ? state.whereabouts?.trusted : null;
+  return isAtSite(state, trip, origin) && (!fix || showsPresence(fix, place));
+}
+
 /** Returns a step that marks one trip. */
 export function reachMarker(
-  state: State
+  state: State,
+  { now, zone }: Situation
 ): (trip: Trip, origin: TripOrigin | null) => Trip {
   // A commute and a meeting at the same time and place are one journey.
   const rank = (trip: Trip): number =>
@@ -49,17 +57,31 @@ export function reachMarker(
     if (!leader || rank(trip) > rank(leader)) leaders.set(trip.arriveBy, trip);
   }
 
+  const previous = new Map(
+    state.trips.map((trip, index) => [trip.id, state.trips[index - 1]])
+  );
+
+  function coverFor(trip: Trip): Trip | undefined {
+    return [leaders.get(trip.arriveBy), previous.get(trip.id)].find(
+      other =>
+        other &&
+        other.id !== trip.id &&
+        (other === leaders.get(trip.arriveBy) ||
+          other.arriveBy < trip.arriveBy) &&
+        other.arriveBy >= now &&
+        localDay(other.arriveBy, zone) === localDay(trip.arriveBy, zone) &&
+        isAtSite(state, trip, placeOf(state, other))
+    );
+  }
+
   function dormancy(trip: Trip, origin: TripOrigin | null): Trip['dormant'] {
-    if (trip.confirmed) return null;
-    const leader = leaders.get(trip.arriveBy) ?? trip;
-    if (
-      leader.id !== trip.id &&
-      isAtSite(state, trip, placeOf(state, leader))
-    ) {
-      return 'covered';
-    }
-    if (!isAtSite(state, trip, origin)) return null;
-    return origin?.after ? 'covered' : 'there';
+    const hasAlerted = trip.alerts.leaveNow?.fired && !trip.dormant;
+    if (trip.confirmed || !trip.event || hasAlerted) return null;
+    if (isThere(state, trip, origin)) return 'there';
+    if (trip.arriveBy < now) return trip.dormant;
+    const cover = coverFor(trip);
+    if (!cover) return null;
+    return (trip.leaveAt ?? 0) <= cover.arriveBy ? 'covered' : 'expected';
   }
 
   return (trip, origin) => {

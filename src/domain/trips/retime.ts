@@ -36,7 +36,7 @@ function withLeaveAt(state: State, trip: Trip, situation: Situation): Trip {
 
 export function retimeTrips(state: State, situation: Situation): State {
   const origins = originsOf(state, situation);
-  const withReach = reachMarker(state);
+  const withReach = reachMarker(state, situation);
   const isImportant = keywordMatcher(
     isProAt(state.entitlement, situation.now)
       ? state.settings.meetingKeywords
@@ -47,8 +47,8 @@ export function retimeTrips(state: State, situation: Situation): State {
     if (isWaiting(trip)) {
       const important = trip.event !== null && isImportant(trip.event.title);
       trip = patched(trip, { important });
-      trip = withReach(trip, origins.get(trip.id) ?? null);
       trip = withLeaveAt(state, trip, situation);
+      trip = withReach(trip, origins.get(trip.id) ?? null);
     }
     return bookAlerts(state, trip, situation);
   });

@@ -7,6 +7,7 @@ import {
   isWaiting,
   mapTrips,
   patched,
+  withoutRecords,
   withRecords,
   withTrips,
   type Situation,
@@ -44,7 +45,9 @@ function followTemplate(
   const { occurrence } = trip;
   if (!occurrence || !isWaiting(trip)) return trip;
   const template = state.templates.get(occurrence.templateId);
-  if (!template || !runsOn(template, occurrence.day)) return null;
+  // Its template could not be read, which is no reason to lose the trip too.
+  if (!template) return trip;
+  if (!runsOn(template, occurrence.day)) return null;
   const at = instantAt(occurrence.day, template.arriveTime, zone);
   if (at === occurrence.at) return trip;
   return at > now
@@ -62,6 +65,7 @@ function missingTrips(state: State, { now, zone, newId }: Situation): Trip[] {
   const today = localDay(now, zone);
   const trips: Trip[] = [];
   for (const template of state.templates.values()) {
+    if (!state.places.has(template.placeId)) continue;
     for (let day = today; day <= today + DAYS_AHEAD; day++) {
       const key = occurrenceKey(template.id, day);
       if (made.has(key) || key in state.spent || !runsOn(template, day)) {
@@ -118,4 +122,15 @@ export function editTemplate(
       ? routed
       : patched(routed, { bufferOverrideMin: after.bufferOverrideMin });
   });
+}
+
+export function deleteTemplate(state: State, templateId: string): State {
+  const templates = withoutRecords(
+    state.templates,
+    ({ id }) => id === templateId
+  );
+  return dropTrips(
+    { ...state, templates },
+    trip => trip.occurrence?.templateId === templateId && isWaiting(trip)
+  );
 }

@@ -8,11 +8,11 @@ import {
   markNotLeft,
 } from '../../domain/movement/byHand';
 import { templateSchema } from '../../domain/records/template';
-import { putTrip, requireTrip, withoutRecords } from '../../domain/state';
+import { putTrip, requireTrip } from '../../domain/state';
 import { typedEstimate } from '../../domain/trips/estimate';
 import { cancelTrips } from '../../domain/trips/finish';
 import { reorderTrips } from '../../domain/trips/queue';
-import { editTemplate } from '../../domain/trips/templates';
+import { deleteTemplate, editTemplate } from '../../domain/trips/templates';
 import type { Core } from '../core';
 import type { Lanes } from '../lanes/createLanes';
 import type { TripCommands } from '../types';
@@ -68,12 +68,6 @@ export function tripCommands(core: Core, lanes: Lanes): TripCommands {
       }),
 
     deleteTemplate: templateId =>
-      core.command(state => ({
-        ...state,
-        templates: withoutRecords(
-          state.templates,
-          ({ id }) => id === templateId
-        ),
-      })),
+      core.command(state => deleteTemplate(state, templateId)),
   };
 }

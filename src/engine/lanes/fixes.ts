@@ -2,7 +2,7 @@
 
 import type { Fix } from '../../domain/geo';
 import { applyFixes } from '../../domain/movement/applyFixes';
-import { FRESH_FIX } from '../../domain/movement/watch';
+import { FRESH_FIX } from '../../domain/movement/pins';
 import { locationNeed } from '../../domain/plan/location';
 import { SECOND } from '../../domain/time';
 import { deadlineOf } from '../../domain/trips/finish';
