@@ -2,10 +2,10 @@
 // reader says, and the message that shares the arrival time.
 
 import { minutesLeft, toneAt, type Tone } from '../domain/countdown';
-import { formatClock, formatDay, formatMinutes } from '../domain/format';
+import { formatClock, formatMinutes } from '../domain/format';
 import { MINUTE, SECOND, type Zone } from '../domain/time';
 import type { TripView } from '../domain/view';
-import { formatMoment } from './freshness';
+import { dayInSentence, formatMoment } from './freshness';
 
 /** Beyond this, a day and time say more than a count. */
 const LONGEST_COUNT_MIN = 12 * 60;
@@ -42,7 +42,7 @@ export function countdownWords(
     return { kind: 'now', urgency, lead: null, figure, spoken: figure };
   }
   if (minutes > LONGEST_COUNT_MIN) {
-    const lead = `Leave ${formatDay(leaveAt, now, zone)} at`;
+    const lead = `Leave ${dayInSentence(leaveAt, now, zone)} at`;
     const figure = formatClock(leaveAt, zone);
     return {
       kind: 'clock',
@@ -68,6 +68,11 @@ export function countdownWords(
   };
 }
 
+/** Rounded up like lateness, so that the two figures add up. */
+function arrivalFrom(setsOffAt: number, travelSec: number): number {
+  return Math.ceil((setsOffAt + travelSec * SECOND) / MINUTE) * MINUTE;
+}
+
 /** When leaving at once gets the user there, and by how much that is late. */
 export function arrivalIfLeavingNow(
   arriveBy: number,
@@ -75,11 +80,10 @@ export function arrivalIfLeavingNow(
   now: number,
   zone: Zone
 ): { isLate: boolean; sentence: string } {
-  const arrival = now + travelSec * SECOND;
+  const arrival = arrivalFrom(now, travelSec);
   const lateMin = Math.ceil((arrival - arriveBy) / MINUTE);
   const isLate = lateMin > 0;
-  // Rounded like the lateness, so that the two figures add up.
-  const clock = formatClock(arriveBy + lateMin * MINUTE, zone);
+  const clock = formatClock(arrival, zone);
   const verdict = isLate ? `${formatMinutes(lateMin)} late` : 'on time';
   return { isLate, sentence: `You'd arrive at ${clock}, ${verdict}.` };
 }
@@ -91,7 +95,7 @@ export function etaMessage(
 ): string {
   const at = (instant: number): string => formatMoment(instant, now, zone);
   const setsOffAt = departedAt ?? Math.max(leaveAt ?? now, now);
-  const arrival = estimate && setsOffAt + estimate.travelSec * SECOND;
+  const arrival = estimate && arrivalFrom(setsOffAt, estimate.travelSec);
   // A drive that has overrun its estimate has no arrival time to promise.
   const eta =
     arrival !== null &&

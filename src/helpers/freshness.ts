@@ -38,12 +38,23 @@ export const FAILURE_WORDS: Record<Failure, { label: string; reason: string }> =
     },
   };
 
+/** "tomorrow" or "on Mon 11 Jan". */
+export function dayInSentence(
+  instant: number,
+  now: number,
+  zone: Zone
+): string {
+  const day = formatDay(instant, now, zone);
+  const isDate = /\d/.test(day);
+  return isDate ? `on ${day}` : day.toLowerCase();
+}
+
 /** The time, with its day unless that is today. */
 export function formatMoment(instant: number, now: number, zone: Zone): string {
   const clock = formatClock(instant, zone);
   return localDay(instant, zone) === localDay(now, zone)
     ? clock
-    : `${clock} (${formatDay(instant, now, zone)})`;
+    : `${clock} ${dayInSentence(instant, now, zone)}`;
 }
 
 /** "Offline · Last updated 08:05". Null while the estimate is fresh or absent. */

@@ -1,17 +1,12 @@
 // What the queue says of a trip and of a repeating trip.
 
-import {
-  formatClock,
-  formatDay,
-  formatTravel,
-  weekdayName,
-} from '../domain/format';
+import { formatClock, formatTravel, weekdayName } from '../domain/format';
 import type { Template } from '../domain/records/template';
 import { isInPlay } from '../domain/state';
 import { instantAt, localDay, type Zone } from '../domain/time';
 import type { Origin, TripView } from '../domain/view';
 import type { Tint } from '../theme/theme';
-import { FAILURE_WORDS, staleLabel } from './freshness';
+import { dayInSentence, FAILURE_WORDS, staleLabel } from './freshness';
 import { MONDAY_FIRST } from './week';
 
 interface TripNote {
@@ -39,17 +34,23 @@ const ADDRESS_NOTES: Record<NonNullable<TripView['addressIssue']>, TripNote> = {
   },
 };
 
-const DORMANT_NOTES: Record<NonNullable<TripView['dormant']>, TripNote> = {
+const NO_EXTRA_TRIP: TripNote = {
+  label: 'No extra trip',
+  cause: 'Another trip already takes you there.',
+  tint: 'neutral',
+};
+
+export const DORMANT_NOTES: Record<
+  NonNullable<TripView['dormant']>,
+  TripNote
+> = {
   there: {
     label: 'Already there',
     cause: 'It counts down only if you go somewhere else.',
     tint: 'neutral',
   },
-  covered: {
-    label: 'No extra trip',
-    cause: 'Another trip already takes you there.',
-    tint: 'neutral',
-  },
+  expected: NO_EXTRA_TRIP,
+  covered: NO_EXTRA_TRIP,
 };
 
 function timingNote(trip: TripView, now: number, zone: Zone): TripNote | null {
@@ -101,7 +102,7 @@ export function describeLeaving(
   }
   const isEve = localDay(leaveAt, zone) !== localDay(arriveBy, zone);
   return {
-    label: isEve ? `Leave · ${formatDay(leaveAt, now, zone)}` : 'Leave at',
+    label: isEve ? `Leave ${dayInSentence(leaveAt, now, zone)}` : 'Leave at',
     time: formatClock(leaveAt, zone),
   };
 }
@@ -113,7 +114,7 @@ export function describeStart({ kind, name }: Origin): string {
 /** "Arrive by 08:45 · 20 min drive". */
 export function describeArrival(trip: TripView, zone: Zone): string {
   const arrival = `Arrive by ${formatClock(trip.arriveBy, zone)}`;
-  return trip.estimate
+  return trip.estimate && !trip.dormant
     ? `${arrival} · ${formatTravel(trip.estimate.travelSec)} ${trip.mode}`
     : arrival;
 }

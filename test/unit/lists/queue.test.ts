@@ -138,7 +138,7 @@ describe("a trip's words", () => {
   it('name the day of a departure before midnight', () => {
     const late = trip('Airport', 16 * HOUR + 10 * MINUTE);
     expect(describeLeaving(late, NOW, LONDON)).toEqual({
-      label: 'Leave · Today',
+      label: 'Leave today',
       time: '23:45',
     });
   });

@@ -63,7 +63,7 @@ describe('traffic in the background', () => {
   test('before the live window, iOS names the time to open the app', () => {
     expect(verdict('iOS', 5 * HOUR, {}).message).toContain('after 10:00.');
     expect(verdict('iOS', 24 * HOUR, {}).message).toContain(
-      'after 05:00 (Tomorrow).'
+      'after 05:00 tomorrow.'
     );
   });
 });

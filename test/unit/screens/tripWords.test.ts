@@ -34,6 +34,8 @@ const trip = (fields: Partial<TripView> = {}) =>
     buffer: NO_BUFFER,
     departedAt: null,
     failure: null,
+    addressIssue: null,
+    dormant: null,
     estimate,
     ...fields,
   }) as TripView;
@@ -47,8 +49,8 @@ test.each([
   [99 * MINUTE, 'On schedule', '99 min', 'Leave in 99 minutes'],
   [100 * MINUTE, 'On schedule', '1 h 40 min', 'Leave in 1 hour 40 minutes'],
   [12 * HOUR, 'On schedule', '12 h', 'Leave in 12 hours'],
-  [12 * HOUR + 1, 'On schedule', '20:00', 'Leave Today at 20:00'],
-  [3 * DAY, 'On schedule', '08:00', 'Leave Thu 15 Apr at 08:00'],
+  [12 * HOUR + 1, 'On schedule', '20:00', 'Leave today at 20:00'],
+  [3 * DAY, 'On schedule', '08:00', 'Leave on Thu 15 Apr at 08:00'],
 ])('%i ms before leaving: %s, %s', (timeOut, urgency, figure, spoken) => {
   expect(countdownWords(now + timeOut, now, zone)).toMatchObject({
     urgency,
@@ -77,6 +79,14 @@ test.each([
     { departedAt: now - 5 * MINUTE },
     "I'm on my way and should reach Office at about 08:15.",
   ],
+  [
+    { leaveAt: now, estimate: { ...estimate, travelSec: 3601 } },
+    "I'm leaving now and should reach Office at about 09:01.",
+  ],
+  [
+    { leaveAt: now + 3 * DAY },
+    "I'm leaving at 08:00 and should reach Office at about 08:20 on Thu 15 Apr.",
+  ],
   [{ departedAt: now - HOUR }, "I'm on my way to Office."],
   [
     { departedAt: now, estimate: null, leaveAt: null },
@@ -94,7 +104,7 @@ describe('the stale badge', () => {
       'Last updated 08:00'
     );
     expect(staleLabel(trip(), now + DAY, zone)).toBe(
-      'Last updated 08:00 (Yesterday)'
+      'Last updated 08:00 yesterday'
     );
   });
 
