@@ -224,3 +224,16 @@ test.describe('a calendar trip', () => {
     await expect(button(app, 'Confirm')).toBeHidden();
   });
 });
+
+test('the browser cannot scroll the sheet off its stops', async ({
+  preview,
+  app,
+}) => {
+  await preview.start();
+  await openMapTo(app, 'Office');
+  await shown(app, /^Arrive$/).evaluate(text => {
+    text.scrollIntoView();
+    scrollTo(0, 0);
+  });
+  await expect(button(app, /^Show more/)).toBeInViewport();
+});

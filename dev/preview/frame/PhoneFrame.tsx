@@ -13,6 +13,7 @@ import Notice from './Notice';
 import RunningApp from './RunningApp';
 import SettingsPage from './SettingsPage';
 import './system.css';
+import { useNoClickAfterDrag } from './useNoClickAfterDrag';
 
 const firedBeforeLoad = phone.log.alerts.at(-1);
 
@@ -33,11 +34,12 @@ export default function PhoneFrame(): ReactElement {
   const { app, clock, faults, now, permissions } = phone;
   const isOnScreen = phone.lifecycle.isOnScreen();
   const alert = bannerAlert();
+  const likeATouchScreen = useNoClickAfterDrag();
   const Network = faults.airplaneMode ? Plane : Wifi;
 
   return (
     <main className="screen">
-      <div id="app" inert={!isOnScreen}>
+      <div id="app" inert={!isOnScreen} {...likeATouchScreen}>
         {app && <RunningApp app={app} />}
       </div>
       {!isOnScreen && <LockedScreen />}

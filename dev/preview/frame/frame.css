@@ -29,6 +29,12 @@
   * {
     font-family: inherit !important;
   }
+
+  /* A browser scrolls a hidden overflow to follow focus, which would drag the
+     map's sheet off its stops for good. A phone only clips. */
+  [style*='bottom: 0px; overflow: hidden'] {
+    overflow: clip !important;
+  }
 }
 
 /* A page cannot set env(safe-area-inset-*), so this pads the element that the app
