@@ -252,3 +252,39 @@ test('a queue of hundreds draws a few screenfuls', async ({ preview, app }) => {
   await expect(menu(app, 'Stop 12')).toBeAttached();
   expect(await button(app, /^Options for/).count()).toBeLessThan(40);
 });
+
+test('a second meeting at one place shows no journey, and its map says why', async ({
+  preview,
+  app,
+}) => {
+  await preview.start({ settings: { calendarAutoStart: true } });
+  await preview.phone(({ calendar, now }) => {
+    const location = '12 Harbour Street';
+    calendar.add({ title: 'Review', location, startsAt: now + 2 * 3_600_000 });
+    calendar.add({ title: 'Debrief', location, startsAt: now + 3 * 3_600_000 });
+  });
+  await preview.openTab('Queue');
+  await expect(card(app, 'Debrief')).toContainText('No extra trip');
+  await expect(card(app, 'Debrief')).not.toContainText(/Leave|From|drive/);
+  await card(app, 'Debrief').click();
+  await expect(app.getByText('Confirm to count down anyway')).toBeInViewport();
+});
+
+test('a swipe that is given up does not open the trip', async ({
+  preview,
+  app,
+  page,
+}) => {
+  await preview.start({ trip: true });
+  await preview.openTab('Queue');
+  await app.getByText('Delete').waitFor({ state: 'attached' });
+  const { y } = (await card(app, 'Office').boundingBox())!;
+  await page.mouse.move(250, y + 30);
+  await page.mouse.down();
+  await page.mouse.move(200, y + 30, { steps: 10 });
+  await page.mouse.move(250, y + 30, { steps: 10 });
+  await page.mouse.up();
+
+  await card(app, 'Office').click();
+  await expect(button(app, 'Confirm')).toBeVisible();
+});

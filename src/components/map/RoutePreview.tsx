@@ -2,7 +2,7 @@
 // user chose, or with their own minutes when there is no route.
 
 import type BottomSheet from '@gorhom/bottom-sheet';
-import { useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useEngine } from '../../context/EngineContext';
 import type { Destination, TripDraft } from '../../domain/draft';
@@ -26,6 +26,8 @@ import TripMap from './TripMap';
 interface Props {
   draft: TripDraft;
   destination: Destination;
+  /** Heads the sheet. */
+  notice?: ReactNode;
   onChangeAddress?: () => void;
   onEdit?: () => void;
   onCancel: () => void;
@@ -35,6 +37,7 @@ interface Props {
 export default function RoutePreview({
   draft,
   destination,
+  notice,
   onChangeAddress,
   onEdit,
   onCancel,
@@ -104,6 +107,7 @@ export default function RoutePreview({
       }
     >
       <MapSheet ref={sheet}>
+        {notice}
         {state.status === 'loading' && <Loading label="Finding the route…" />}
         {state.status === 'refused' && (
           <Banner

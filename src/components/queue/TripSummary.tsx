@@ -26,6 +26,7 @@ export default function TripSummary({ trip, now, zone }: Props): ReactElement {
   const { fontScale } = useWindowDimensions();
   const leaving = describeLeaving(trip, now, zone);
   const title = trip.event?.title || trip.name;
+  const isJourney = trip.dormant === null;
 
   return (
     <View>
@@ -39,20 +40,22 @@ export default function TripSummary({ trip, now, zone }: Props): ReactElement {
               {trip.name}
             </AppText>
           )}
-          {trip.startsFrom && (
+          {isJourney && trip.startsFrom && (
             <AppText variant="caption" color="secondary" numberOfLines={2}>
               {describeStart(trip.startsFrom)}
             </AppText>
           )}
         </View>
-        <View aria-hidden={leaving.time === null} style={styles.leaving}>
-          <AppText variant="caption" color="secondary">
-            {leaving.label}
-          </AppText>
-          <AppText variant="heading" style={styles.time}>
-            {leaving.time ?? NO_VALUE}
-          </AppText>
-        </View>
+        {isJourney && (
+          <View aria-hidden={leaving.time === null} style={styles.leaving}>
+            <AppText variant="caption" color="secondary">
+              {leaving.label}
+            </AppText>
+            <AppText variant="heading" style={styles.time}>
+              {leaving.time ?? NO_VALUE}
+            </AppText>
+          </View>
+        )}
       </View>
       <AppText variant="caption" color="secondary">
         {describeArrival(trip, zone)}

@@ -6,9 +6,11 @@ import { useState, type ReactElement } from 'react';
 import AddressCheck from '../../components/map/AddressCheck';
 import RoutePreview from '../../components/map/RoutePreview';
 import TripGone from '../../components/trip/TripGone';
+import Banner from '../../components/ui/Banner';
 import { useAppView, useEngine } from '../../context/EngineContext';
 import { useToast } from '../../context/ToastContext';
 import type { Destination } from '../../domain/draft';
+import { DORMANT_NOTES } from '../../helpers/queueWords';
 import { draftOf } from '../../helpers/tripDrafts';
 import { afterSaving } from '../../hooks/useDiscardGuard';
 import type { ScreenProps } from '../../navigation/types';
@@ -28,6 +30,10 @@ export default function MapConfirmationScreen({
 
   if (!draft || (tripId !== null && !queued)) return <TripGone />;
   const { destination } = draft;
+  const setAside =
+    queued?.dormant &&
+    destination?.placeId === queued.placeId &&
+    DORMANT_NOTES[queued.dormant];
 
   const handlePick = (picked: Destination): void => {
     setDraft({ ...draft, destination: picked });
@@ -49,6 +55,14 @@ export default function MapConfirmationScreen({
       <RoutePreview
         draft={draft}
         destination={destination}
+        notice={
+          setAside && (
+            <Banner
+              title={setAside.label}
+              message={`${setAside.cause} Confirm to count down anyway.`}
+            />
+          )
+        }
         onChangeAddress={queued && (() => setIsSearching(true))}
         onEdit={
           queued &&
