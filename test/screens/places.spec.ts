@@ -182,3 +182,25 @@ test('500 places are drawn a few at a time, and filtered', async ({
   await button(app, 'Show all').click();
   await expect(rows.first()).toContainText('Client');
 });
+
+test('on the narrowest phone, Plus stays under the thumb when Undo appears', async ({
+  preview,
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await preview.start({
+    paid: true,
+    trip: true,
+    settings: { defaultBufferMin: 40 },
+  });
+  await preview.openTab('Places');
+  await button(app, /^Office/).click();
+  await app.getByRole('switch', { name: 'Weekday buffers' }).click();
+  const plus = button(app, 'Increase Wednesday');
+  await plus.hover();
+  const before = await plus.boundingBox();
+  await plus.click();
+  await expect(button(app, 'Use default for Wednesday')).toBeVisible();
+  expect(await plus.boundingBox()).toEqual(before);
+});

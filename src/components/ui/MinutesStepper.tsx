@@ -7,12 +7,10 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { readWholeNumber } from '../../helpers/typedText';
-import { spacing } from '../../theme/theme';
+import { spacing, TARGET } from '../../theme/theme';
 import IconButton from './IconButton';
 import Input from './Input';
 import SettingsRow from './SettingsRow';
-
-const INPUT_WIDTH = 52;
 
 interface Props {
   label: string;
@@ -65,6 +63,8 @@ export default function MinutesStepper({
       error={error}
     >
       <View style={styles.controls}>
+        {/* Its room is kept, so that a first press moves nothing. */}
+        {canUnset && value === null && <View style={styles.undoRoom} />}
         {canUnset && value !== null && (
           <IconButton
             icon={Undo}
@@ -88,7 +88,7 @@ export default function MinutesStepper({
           enterKeyHint="done"
           maxLength={4}
           selectTextOnFocus
-          style={[styles.input, { width: INPUT_WIDTH * fontScale }]}
+          style={[styles.input, { width: TARGET * fontScale }]}
           onChangeText={handleType}
           onBlur={() => onSettle?.(value)}
         />
@@ -105,5 +105,6 @@ export default function MinutesStepper({
 
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', alignItems: 'center', marginStart: 'auto' },
+  undoRoom: { width: TARGET },
   input: { paddingHorizontal: spacing.xs, textAlign: 'center' },
 });

@@ -15,7 +15,7 @@ import Icon from './Icon';
 import Touchable from './Touchable';
 
 /** Narrow enough that a stepper fits beside it on the smallest phone. */
-const LABEL_WIDTH = 84;
+const LABEL_WIDTH = 92;
 
 interface Props extends PropsWithChildren {
   label: string;
@@ -153,7 +153,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: spacing.m,
+    columnGap: spacing.s,
     rowGap: spacing.xs,
   },
   words: { flexGrow: 1, flexShrink: 1 },
