@@ -126,7 +126,7 @@ test('every field survives Cancel on the map and reaches the trip', async ({
     await button(app, name).click();
   }
 
-  await expect(shown(app, 'Leave Wed 14 Apr at')).toBeVisible();
+  await expect(shown(app, 'Leave on Wed 14 Apr at')).toBeVisible();
   expect(
     await preview.phone(({ view }) => [view.active, ...view.templates])
   ).toMatchObject([
@@ -185,4 +185,24 @@ test('an edit is not lost to Back, or to a tap on an alert', async ({
   expect(await preview.phone(({ view }) => view.queue)).toMatchObject([
     { bufferOverrideMin: 6 },
   ]);
+});
+
+test('Save brings the field at fault into view, after the form has shifted', async ({
+  preview,
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await preview.start({ permissions: { location: 'blocked' } });
+  await preview.phone(({ faults }) =>
+    faults.fail('routing.geocode', 'offline', { times: 1 })
+  );
+  await button(app, 'Add trip').click();
+  await field(app, 'Destination').fill('Office');
+  await button(app, /Try again/).waitFor();
+  await button(app, 'Save').click();
+  await findPlace(app, 'Destination', 'School');
+  await app.getByRole('switch').scrollIntoViewIfNeeded();
+  await button(app, 'Save').click();
+  await expect(shown(app, /^From$/)).toBeInViewport({ ratio: 1 });
 });

@@ -18,7 +18,7 @@ import PlaceSearch from '../ui/PlaceSearch';
 import Screen from '../ui/Screen';
 import ArrivalFields from './ArrivalFields';
 import ChosenPlace from './ChosenPlace';
-import FormSection from './FormSection';
+import FormSection, { type SectionHandle } from './FormSection';
 import ModePicker from './ModePicker';
 import OriginField from './OriginField';
 import RepeatField from './RepeatField';
@@ -54,9 +54,12 @@ export default function TripForm({
   const hasPlaces = useAppView(view => view.places.length > 0);
   const { draft, errors, change, ...form } = useTripForm(initial);
   const scroller = useRef<ScrollView>(null);
-  const tops = useRef(new Map<Section, number>());
-  const placed = (section: Section) => (top: number) =>
-    tops.current.set(section, top);
+  const sections = useRef(new Map<Section, SectionHandle | null>());
+  const keep =
+    (section: Section) =>
+    (handle: SectionHandle | null): void => {
+      sections.current.set(section, handle);
+    };
   const scopeNote = SCOPE_NOTES[source];
   // Under a list of places the rest is out of sight, so it follows the first paint.
   const showsRest = useHasPainted() || !hasPlaces || !!initial.destination;
@@ -68,9 +71,7 @@ export default function TripForm({
     if (Object.keys(wrong).length === 0) {
       navigation.navigate('MapConfirmation', { draft });
     } else {
-      scroller.current?.scrollTo({
-        y: tops.current.get(firstWrongSection(wrong)),
-      });
+      sections.current.get(firstWrongSection(wrong))?.reveal();
     }
   }
 
@@ -81,7 +82,7 @@ export default function TripForm({
       footer={<Button label="Save" onPress={handleSave} />}
     >
       {!!scopeNote && <Banner message={scopeNote} />}
-      <FormSection label="To" onPlaced={placed('destination')}>
+      <FormSection label="To" ref={keep('destination')}>
         {draft.destination ? (
           <ChosenPlace
             label="Destination"
@@ -103,7 +104,7 @@ export default function TripForm({
 
       {showsRest && (
         <>
-          <FormSection label="From" onPlaced={placed('origin')}>
+          <FormSection label="From" ref={keep('origin')}>
             <OriginField
               typed={draft.origin}
               usual={form.usualOrigin}
@@ -112,7 +113,7 @@ export default function TripForm({
             />
           </FormSection>
 
-          <FormSection label="Arrive by" onPlaced={placed('arriveBy')}>
+          <FormSection label="Arrive by" ref={keep('arriveBy')}>
             <ArrivalFields
               arriveBy={draft.arriveBy}
               now={form.now}
@@ -121,7 +122,7 @@ export default function TripForm({
             />
           </FormSection>
 
-          <FormSection label="Options" onPlaced={placed('options')}>
+          <FormSection label="Options" ref={keep('options')}>
             <ModePicker
               value={draft.mode}
               onChange={mode => change({ mode })}
