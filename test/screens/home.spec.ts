@@ -93,6 +93,7 @@ test('leaving can be taken back, and arriving ends the trip', async ({
 
   await button(app, 'End trip').click();
   await answer(app, "I've left");
+  await expect(button(app, 'Add another trip')).toBeVisible();
   await button(app, "I've arrived").click();
   await expect(shown(app, 'On your way')).toBeHidden();
   expect(await preview.phone(({ view }) => view.history.results)).toMatchObject(

@@ -71,7 +71,7 @@ export default function CountdownCard({ trip, now }: Props): ReactElement {
           {name}
         </AppText>
         {!!event?.title && event.title !== name && (
-          <AppText centered numberOfLines={1}>
+          <AppText centered numberOfLines={2}>
             {event.title}
           </AppText>
         )}

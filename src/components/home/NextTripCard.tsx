@@ -44,6 +44,11 @@ export default function NextTripCard({ trip, label }: Props): ReactElement {
         <AppText variant="strong" numberOfLines={2}>
           {trip.name}
         </AppText>
+        {!!trip.event?.title && trip.event.title !== trip.name && (
+          <AppText variant="small" numberOfLines={1}>
+            {trip.event.title}
+          </AppText>
+        )}
         <AppText variant="small" color="secondary">
           {now >= at ? 'Leave now' : `${formatDay(at, now, zone)}, ${plan}`}
         </AppText>

@@ -8,6 +8,15 @@ import type { ReactElement } from 'react';
 import type { TripView } from '../../domain/view';
 import Banner from '../ui/Banner';
 
+const FROM_CALENDAR = {
+  title: 'Started from your calendar',
+  message: 'Make sure that it goes to the right place.',
+};
+const REPEATING = {
+  title: 'Your next repeating trip',
+  message: 'It counts down by itself, with no need to confirm it.',
+};
+
 interface Props {
   trip: TripView;
 }
@@ -22,12 +31,7 @@ export default function TripBanners({ trip }: Props): ReactElement {
       {!trip.confirmed && (
         <Banner
           icon={MapPin}
-          title={
-            trip.source === 'calendar'
-              ? 'Started from your calendar'
-              : 'Your repeating trip has started'
-          }
-          message="Make sure that it goes to the right place."
+          {...(trip.source === 'calendar' ? FROM_CALENDAR : REPEATING)}
           action={{ label: 'Check on the map', onPress: openMap }}
         />
       )}

@@ -92,7 +92,10 @@ export default function HomeScreen(): ReactElement {
                 : 'Say where and when. Doorcue watches the traffic and tells you when to leave.'
             }
             action={{
-              label: next ? 'Add another trip' : 'No trip — add one',
+              label:
+                next || underWay.length > 0
+                  ? 'Add another trip'
+                  : 'No trip — add one',
               onPress: handleAdd,
             }}
           />
