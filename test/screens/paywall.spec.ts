@@ -109,6 +109,7 @@ test('a phone with no store says so, and offers nothing', async ({
   await expect(
     app.getByText("The store isn't available on this phone")
   ).toBeVisible();
+  await expect(app.getByText(/^Unlock/)).toBeHidden();
   await expect(app.getByRole('button')).toHaveAccessibleName('Close');
   await button(app, 'Close').click();
   await expect(app.getByText('On-time rate')).toBeVisible();

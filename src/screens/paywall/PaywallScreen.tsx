@@ -35,7 +35,7 @@ export default function PaywallScreen({
     <Screen title={PAID_TIER_NAME} header="close">
       <View style={styles.lead}>
         <AppText role="heading" variant="title" centered>
-          Unlock {wanted}
+          {offers ? `Unlock ${wanted}` : 'Not on sale here'}
         </AppText>
         <AppText color="secondary" centered>
           {PAID_TIER_NAME} includes every feature below. The countdown stays
