@@ -100,6 +100,15 @@ test.each([
       [30, 490, 200],
     ],
   ],
+  [
+    'two jumps with a vague repeat between',
+    null,
+    [
+      [1, 900],
+      [5, 900, 800],
+      [40, 950],
+    ],
+  ],
   ['a stroll at exactly 2 m/s', null, [[1, 400, 10, 2]]],
 ])('%s departs at second %s', async (_, second, rows) => {
   expect(await departsOn(...rows)).toBe(second);

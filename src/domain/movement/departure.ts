@@ -41,7 +41,7 @@ export function judgeDeparture(
 ): State {
   const { pin, outside } = trip;
   if (!pin || fix.at <= pin.at) return state;
-  if (outside ? isEcho(outside.fix, fix) : fix.at > trip.arriveBy) return state;
+  if (!outside && fix.at > trip.arriveBy) return state;
 
   // A late fix counts only if it comes directly before the one that is waiting.
   const isLate = fix.at <= latestAt;
@@ -54,6 +54,8 @@ export function judgeDeparture(
       isLate && outside ? { ...outside, after: fix.at } : null;
     return putTrip(state, patched(trip, { outside: stillWaiting }));
   }
+  if (outside && isEcho(outside.fix, fix)) return state;
+
   // One of the two is a jump, and nothing yet says which. The next fix pins anew.
   const seconds = (fix.at - pin.at) / SECOND;
   if (
