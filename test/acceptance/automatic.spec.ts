@@ -39,6 +39,28 @@ test('check 7: an event 2 h ahead is queued, and tapping it opens the map', asyn
   await expect(user.button('Confirm')).toBeEnabled();
 });
 
+test('an address that is not found waits to be checked', async ({
+  preview,
+  user,
+}) => {
+  await preview.start({ settings: { calendarAutoStart: true } });
+  await user.unfold('Calendar');
+  await user.panel.getByLabel('Searches find nothing').click();
+  await user.press('Add event');
+  await user.sees('Check the address');
+  await expect(user.booked).toHaveCount(0);
+});
+
+test('"Arrive now" ends a trip that was only just confirmed', async ({
+  preview,
+  user,
+}) => {
+  await preview.start({ trip: { inMin: 180 } });
+  await user.press('Arrive now');
+  await preview.openTab('History');
+  await user.sees(/ early$/);
+});
+
 test('alerts follow an event that is moved, declined or deleted', async ({
   preview,
   user,

@@ -3,16 +3,21 @@
 import { useState, type ReactElement } from 'react';
 import { DAY, HOUR, MINUTE } from '../../../src/domain/time';
 import { formatMoment } from '../../../src/helpers/freshness';
-import { phone } from '../previewPhone';
+import { hasLiveTraffic, phone } from '../previewPhone';
+import { act } from '../usePhone';
 import Action from './Action';
 import NumberField from './NumberField';
 import Section from './Section';
+
+function setFindsNothing(findsNothing: boolean): void {
+  phone.routing.placesFor = findsNothing ? () => [] : undefined;
+}
 
 export default function CalendarControls(): ReactElement {
   const [title, setTitle] = useState('Dentist');
   const [location, setLocation] = useState('12 Harbour Street');
   const [startsInMin, setStartsInMin] = useState(120);
-  const { calendar, clock, now } = phone;
+  const { calendar, clock, now, routing } = phone;
   const events = calendar.entries.filter(event => event.endsAt > now);
 
   function addEvent(): void {
@@ -45,6 +50,18 @@ export default function CalendarControls(): ReactElement {
         max={(7 * DAY) / MINUTE}
         onChange={setStartsInMin}
       />
+      {!hasLiveTraffic && (
+        <label className="field">
+          Searches find nothing
+          <input
+            type="checkbox"
+            checked={routing.placesFor !== undefined}
+            onChange={({ target }) =>
+              act(() => setFindsNothing(target.checked))
+            }
+          />
+        </label>
+      )}
       <Action run={addEvent}>Add event</Action>
       <ul aria-label="Events">
         {events.map(event => (

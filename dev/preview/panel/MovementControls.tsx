@@ -24,10 +24,10 @@ function walkAwayFrom(destination: Point): void {
   phone.movement.walk(pointFrom(here, WALK_M, bearingTo(destination, here)));
 }
 
-/** A second fix tells this from a jump of the GPS. */
+/** A last fix here and two there tell this from a jump of the GPS. */
 async function appearAt(point: Point): Promise<void> {
-  phone.movement.stay(point);
-  for (let fix = 0; fix < 2; fix++) {
+  for (const stop of [phone.movement.position(), point, point]) {
+    phone.movement.stay(stop);
     await phone.advance(SECOND);
     await phone.deliverFix(phone.location.measure());
   }
