@@ -1,5 +1,6 @@
-// Positions, and the distance between two of them.
+// Positions, lines of them, and distances.
 
+import polyline from '@mapbox/polyline';
 import * as z from 'zod';
 
 export const pointSchema = z.object({
@@ -45,4 +46,8 @@ export function pointOf({ lat, lon }: Point): Point {
 
 export function spotOf({ name, address, lat, lon }: Spot): Spot {
   return { name, address, lat, lon };
+}
+
+export function decodeLine(line: string): Point[] {
+  return polyline.decode(line).map(([lat, lon]) => ({ lat, lon }));
 }

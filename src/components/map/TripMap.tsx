@@ -1,9 +1,9 @@
 // A trip's routes on the phone's map, or sketched where there is none.
 
-import polyline from '@mapbox/polyline';
 import { useMemo, type ReactElement } from 'react';
 import { useNativeViews } from '../../context/ServicesContext';
 import { formatTravel } from '../../domain/format';
+import { decodeLine } from '../../domain/geo';
 import type { Route } from '../../domain/records/estimate';
 import type { RouteMapProps } from '../native/types';
 import RouteSketch from './RouteSketch';
@@ -21,10 +21,7 @@ export default function TripMap({
 }: Props): ReactElement {
   const { RouteMap } = useNativeViews();
   const lines = useMemo(
-    () =>
-      routes.map(route =>
-        polyline.decode(route.polyline).map(([lat, lon]) => ({ lat, lon }))
-      ),
+    () => routes.map(route => decodeLine(route.polyline)),
     [routes]
   );
 

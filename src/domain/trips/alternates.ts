@@ -1,16 +1,11 @@
 // Recognises a chosen route among new ones. Vendors give routes no ids and
 // reorder them, so the road itself is compared.
 
-import polyline from '@mapbox/polyline';
-import { metresBetween, type Point } from '../geo';
+import { decodeLine, metresBetween } from '../geo';
 import type { Route } from '../records/estimate';
 
 const SAMPLES = 20;
 const SAME_ROAD_M = 150;
-
-export function decodeLine(line: string): Point[] {
-  return polyline.decode(line).map(([lat, lon]) => ({ lat, lon }));
-}
 
 /** The route that runs along the line, or else the main one. */
 export function followedRouteIndex(routes: Route[], line?: string): number {

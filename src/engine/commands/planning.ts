@@ -18,8 +18,9 @@ import {
 } from '../../domain/state';
 import { isProAt } from '../../domain/tier';
 import { followedRouteIndex } from '../../domain/trips/alternates';
+import { withDraft } from '../../domain/trips/applyDraft';
 import { bufferFor } from '../../domain/trips/buffer';
-import { confirmDraft, withDraft } from '../../domain/trips/confirm';
+import { confirmDraft } from '../../domain/trips/confirm';
 import { trafficQuestion } from '../../domain/trips/estimate';
 import { originsOf, originView, searchBias } from '../../domain/trips/origin';
 import { usesWeather } from '../../domain/trips/weather';

@@ -1,8 +1,7 @@
 // The requests that time one trip on TomTom Routing v1.
 
-import polyline from '@mapbox/polyline';
 import moment from 'moment';
-import type { Point } from '../../domain/geo';
+import { decodeLine, type Point } from '../../domain/geo';
 import type { Route } from '../../domain/records/estimate';
 import type { Mode } from '../../domain/records/fields';
 import { MINUTE } from '../../domain/time';
@@ -71,7 +70,7 @@ async function askAlong(
   now: number,
   encodedLine: string
 ): Promise<Reply | null> {
-  const line = polyline.decode(encodedLine).map(([lat, lon]) => ({ lat, lon }));
+  const line = decodeLine(encodedLine);
   const origin = line[0];
   const destination = line.at(-1);
   if (!origin || !destination) return null;
