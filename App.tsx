@@ -18,7 +18,7 @@ import {
 import { ThemeProvider } from './src/context/ThemeContext';
 import { ToastProvider } from './src/context/ToastContext';
 import type { Engine } from './src/engine/types';
-import AppNavigator from './src/navigation/AppNavigator';
+import NavigationRoot from './src/navigation/NavigationRoot';
 import StorageGate from './src/navigation/StorageGate';
 
 interface Props {
@@ -38,7 +38,7 @@ export default function App({ engine, services, views }: Props): ReactElement {
                 <DialogProvider>
                   <ToastProvider>
                     <StorageGate>
-                      <AppNavigator />
+                      <NavigationRoot />
                     </StorageGate>
                   </ToastProvider>
                 </DialogProvider>

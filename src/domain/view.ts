@@ -49,7 +49,7 @@ export interface Problems {
   /** How many unreadable records were set aside since the user was last told. */
   setAside: number;
   calendarUnreadable: boolean;
-  /** The OS refused an alert or the plan. It is retried. */
+  /** The OS refused an alert. It is retried. */
   alertsUnbooked: boolean;
 }
 

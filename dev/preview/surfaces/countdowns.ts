@@ -10,6 +10,7 @@ import {
 import { WIDGET_MAX_AGE } from '../../../src/domain/plan/snapshot';
 import type { Snapshot, SnapshotTrip } from '../../../src/domain/plan/types';
 import { HOUR } from '../../../src/domain/time';
+import { formatMoment } from '../../../src/helpers/freshness';
 import type { ClockService } from '../../../src/services/clock/types';
 import { tripsAhead } from '../../phone/system/lockScreen';
 import type { VirtualPhone } from '../../phone/virtualPhone';
@@ -37,7 +38,7 @@ export interface Countdown {
 
 function freshnessOf(trip: SnapshotTrip, clock: ClockService): string {
   if (trip.checkedAt === null) return 'Travel time set by you';
-  const time = formatClock(trip.checkedAt, clock.zone());
+  const time = formatMoment(trip.checkedAt, clock.now(), clock.zone());
   if (clock.now() >= trip.staleAt) return `Last updated ${time}`;
   return `${trip.mode === 'walk' ? 'Route' : 'Traffic'} checked ${time}`;
 }

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Offer, OfferId } from '../../domain/tier';
 import { spacing } from '../../theme/theme';
 import Button from '../ui/Button';
-import OptionCard from '../ui/OptionCard';
+import ChoiceCard from '../ui/ChoiceCard';
 
 const CARDS: Record<OfferId, { title: string; detail: string }> = {
   lifetime: { title: 'Lifetime', detail: 'Pay once and keep it' },
@@ -40,7 +40,7 @@ export default function OfferPicker({
     <>
       <View role="radiogroup" aria-label="How to pay" style={styles.cards}>
         {offers.map(offer => (
-          <OptionCard
+          <ChoiceCard
             key={offer.id}
             {...CARDS[offer.id]}
             value={offer.price}

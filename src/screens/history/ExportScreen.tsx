@@ -8,7 +8,7 @@ import LockedFeature from '../../components/paywall/LockedFeature';
 import AppText from '../../components/ui/AppText';
 import Button from '../../components/ui/Button';
 import FieldError from '../../components/ui/FieldError';
-import OptionCard from '../../components/ui/OptionCard';
+import ChoiceCard from '../../components/ui/ChoiceCard';
 import Screen from '../../components/ui/Screen';
 import { useAppView } from '../../context/EngineContext';
 import { describeSpan } from '../../domain/history/wording';
@@ -63,7 +63,7 @@ export default function ExportScreen(): ReactElement {
       <AppText>{describeSpan(results)}</AppText>
       <View role="radiogroup" aria-label="Format" style={styles.formats}>
         {FORMATS.map(({ format, detail }) => (
-          <OptionCard
+          <ChoiceCard
             key={format}
             title={format.toUpperCase()}
             detail={detail}

@@ -18,7 +18,7 @@ interface Props {
   onPress: () => void;
 }
 
-export default function OptionCard({
+export default function ChoiceCard({
   title,
   detail,
   value,

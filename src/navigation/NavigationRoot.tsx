@@ -16,7 +16,7 @@ import { useTheme } from '../context/ThemeContext';
 import StackNavigator from './StackNavigator';
 import type { StackParams } from './types';
 
-export default function AppNavigator(): ReactElement {
+export default function NavigationRoot(): ReactElement {
   const navigation = useNavigationContainerRef<StackParams>();
   const engine = useEngine();
   const { lifecycle } = useServices();
