@@ -3,6 +3,8 @@
 import * as z from 'zod';
 import { DAY } from './time';
 
+export const PAID_TIER_NAME = 'Doorcue Pro';
+
 const CACHE_LIFETIME = 7 * DAY;
 
 export const cachedEntitlementSchema = z.object({

@@ -32,6 +32,10 @@ export function localDay(instant: number, zone: Zone): number {
   return Math.floor(wallTime(instant, zone) / DAY);
 }
 
+export function isSameDay(a: number, b: number, zone: Zone): boolean {
+  return localDay(a, zone) === localDay(b, zone);
+}
+
 export function dayFromDate(date: string): number {
   return moment.utc(date, 'YYYY-MM-DD', true).valueOf() / DAY;
 }

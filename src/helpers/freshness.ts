@@ -2,7 +2,7 @@
 
 import type { Failure } from '../domain/errors';
 import { formatClock, formatDay } from '../domain/format';
-import { localDay, type Zone } from '../domain/time';
+import { isSameDay, type Zone } from '../domain/time';
 import type { TripView } from '../domain/view';
 
 /** A label short enough for a badge, and a sentence that explains it. */
@@ -52,7 +52,7 @@ export function dayInSentence(
 /** The time, with its day unless that is today. */
 export function formatMoment(instant: number, now: number, zone: Zone): string {
   const clock = formatClock(instant, zone);
-  return localDay(instant, zone) === localDay(now, zone)
+  return isSameDay(instant, now, zone)
     ? clock
     : `${clock} ${dayInSentence(instant, now, zone)}`;
 }

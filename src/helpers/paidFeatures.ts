@@ -1,7 +1,5 @@
 // The features of the paid tier, by the names that the screens give them.
 
-export const PAID_TIER_NAME = 'Doorcue Pro';
-
 export const PAID_FEATURE_NAMES = {
   learned: 'Learned adjustments',
   weekdayBuffers: 'Weekday buffers',

@@ -3,7 +3,7 @@
 import { formatClock, formatTravel, weekdayName } from '../domain/format';
 import type { Template } from '../domain/records/template';
 import { isInPlay } from '../domain/state';
-import { instantAt, localDay, type Zone } from '../domain/time';
+import { instantAt, isSameDay, type Zone } from '../domain/time';
 import type { Origin, TripView } from '../domain/view';
 import type { Tint } from '../theme/theme';
 import { dayInSentence, FAILURE_WORDS, staleLabel } from './freshness';
@@ -100,7 +100,7 @@ export function describeLeaving(
   if (leaveAt === null || !isInPlay(trip)) {
     return { label: 'Leave at', time: null };
   }
-  const isEve = localDay(leaveAt, zone) !== localDay(arriveBy, zone);
+  const isEve = !isSameDay(leaveAt, arriveBy, zone);
   return {
     label: isEve ? `Leave ${dayInSentence(leaveAt, now, zone)}` : 'Leave at',
     time: formatClock(leaveAt, zone),

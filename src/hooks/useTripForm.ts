@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useAppView } from '../context/EngineContext';
 import { useServices } from '../context/ServicesContext';
 import { draftErrors, type DraftErrors, type TripDraft } from '../domain/draft';
-import { localDay, weekdayOf, type Weekday } from '../domain/time';
+import { isSameDay, localDay, weekdayOf, type Weekday } from '../domain/time';
 import { usualBuffer } from '../domain/trips/buffer';
 import { useNow } from './useNow';
 
@@ -39,7 +39,7 @@ function useUsualOrigin({ id, arriveBy }: TripDraft): UsualOrigin | null {
       trip =>
         trip.id !== id &&
         trip.arriveBy < arriveBy &&
-        localDay(trip.arriveBy, zone) === localDay(arriveBy, zone)
+        isSameDay(trip.arriveBy, arriveBy, zone)
     )
   );
 

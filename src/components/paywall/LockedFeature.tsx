@@ -3,7 +3,8 @@
 import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
-import { PAID_TIER_NAME, type PaidFeature } from '../../helpers/paidFeatures';
+import { PAID_TIER_NAME } from '../../domain/tier';
+import type { PaidFeature } from '../../helpers/paidFeatures';
 import EmptyState from '../ui/EmptyState';
 
 interface Props {

@@ -2,7 +2,7 @@
 
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { PAID_TIER_NAME } from '../../helpers/paidFeatures';
+import { PAID_TIER_NAME } from '../../domain/tier';
 import type { Setback } from '../../hooks/usePurchase';
 import type { Tint } from '../../theme/theme';
 import Banner from '../ui/Banner';

@@ -5,7 +5,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 import { useAppView, useEngine } from '../../context/EngineContext';
 import { useToast } from '../../context/ToastContext';
-import { PAID_TIER_NAME } from '../../helpers/paidFeatures';
+import { PAID_TIER_NAME } from '../../domain/tier';
 import { useCommand } from '../../hooks/useCommand';
 import Badge from '../ui/Badge';
 import Icon from '../ui/Icon';

@@ -5,7 +5,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
-import { PAID_TIER_NAME } from '../../helpers/paidFeatures';
+import { PAID_TIER_NAME } from '../../domain/tier';
 import { radius, spacing } from '../../theme/theme';
 import AppText from './AppText';
 import Icon from './Icon';

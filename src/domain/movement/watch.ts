@@ -10,7 +10,7 @@ import {
   type Situation,
   type State,
 } from '../state';
-import { localDay } from '../time';
+import { isSameDay } from '../time';
 import { originsOf, type TripOrigin } from '../trips/origin';
 
 export interface Watch {
@@ -30,7 +30,7 @@ export function isWatchable(
   return (
     canAutoEnd(state.permissions) &&
     (isInLiveWindow(trip, now) ||
-      (onScreen && localDay(trip.arriveBy, zone) === localDay(now, zone)))
+      (onScreen && isSameDay(trip.arriveBy, now, zone)))
   );
 }
 

@@ -12,7 +12,7 @@ import {
   type Situation,
   type State,
 } from '../state';
-import { localDay } from '../time';
+import { isSameDay, localDay } from '../time';
 import type { Origin } from '../view';
 import { likelyStart } from './likelyStart';
 
@@ -35,7 +35,7 @@ export function phonePosition(
   const fix = state.whereabouts?.trusted;
   if (!fix) return null;
   return state.permissions.location === 'granted' ||
-    localDay(fix.at, zone) === localDay(now, zone)
+    isSameDay(fix.at, now, zone)
     ? fix
     : null;
 }

@@ -12,7 +12,7 @@ import {
   type Situation,
   type State,
 } from '../state';
-import { localDay } from '../time';
+import { isSameDay } from '../time';
 import type { TripOrigin } from './origin';
 
 const TOO_FAR_SEC = 5 * 3600;
@@ -61,17 +61,18 @@ export function reachMarker(
     state.trips.map((trip, index) => [trip.id, state.trips[index - 1]])
   );
 
-  function coverFor(trip: Trip): Trip | undefined {
-    return [leaders.get(trip.arriveBy), previous.get(trip.id)].find(
-      other =>
-        other &&
-        other.id !== trip.id &&
-        (other === leaders.get(trip.arriveBy) ||
-          other.arriveBy < trip.arriveBy) &&
-        other.arriveBy >= now &&
-        localDay(other.arriveBy, zone) === localDay(trip.arriveBy, zone) &&
-        isAtSite(state, trip, placeOf(state, other))
-    );
+  function coverFor(trip: Trip): Trip | null {
+    const goesThere = (other: Trip): boolean =>
+      other.arriveBy >= now && isAtSite(state, trip, placeOf(state, other));
+    const leader = leaders.get(trip.arriveBy);
+    if (leader && leader.id !== trip.id && goesThere(leader)) return leader;
+
+    const before = previous.get(trip.id);
+    const isEarlierThatDay =
+      before &&
+      before.arriveBy < trip.arriveBy &&
+      isSameDay(before.arriveBy, trip.arriveBy, zone);
+    return isEarlierThatDay && goesThere(before) ? before : null;
   }
 
   function dormancy(trip: Trip, origin: TripOrigin | null): Trip['dormant'] {

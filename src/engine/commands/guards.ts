@@ -3,7 +3,7 @@
 import type * as z from 'zod';
 import { CommandError } from '../../domain/errors';
 import type { State } from '../../domain/state';
-import { isProAt } from '../../domain/tier';
+import { isProAt, PAID_TIER_NAME } from '../../domain/tier';
 
 export function checked<T>(schema: z.ZodType<T>, input: unknown): T {
   const result = schema.safeParse(input);
@@ -13,7 +13,7 @@ export function checked<T>(schema: z.ZodType<T>, input: unknown): T {
 
 export function requirePro(state: State, now: number, feature: string): void {
   if (!isProAt(state.entitlement, now)) {
-    throw new CommandError(`${feature} needs Doorcue Pro.`);
+    throw new CommandError(`${feature} needs ${PAID_TIER_NAME}.`);
   }
 }
 

@@ -2,6 +2,7 @@
 // itself, so that a long queue never delays it.
 
 import { failureOf } from '../../domain/errors';
+import { pointOf } from '../../domain/geo';
 import type { Trip } from '../../domain/records/trip';
 import { isActive, isWaiting, placeOf } from '../../domain/state';
 import { earliestRefresh, refreshDueAt } from '../../domain/trips/cadence';
@@ -51,7 +52,7 @@ export function createTraffic(core: Core, isLocating: () => boolean): Traffic {
     const { origin, destination, mode, target, leavingNow, along } = question;
     try {
       const [route] = await routing.route(
-        { lat: origin.lat, lon: origin.lon },
+        pointOf(origin),
         destination,
         mode,
         target,

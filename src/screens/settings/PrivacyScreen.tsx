@@ -8,7 +8,7 @@ import SettingsGroup from '../../components/settings/SettingsGroup';
 import AppText from '../../components/ui/AppText';
 import Banner from '../../components/ui/Banner';
 import Screen from '../../components/ui/Screen';
-import { PAID_TIER_NAME } from '../../helpers/paidFeatures';
+import { PAID_TIER_NAME } from '../../domain/tier';
 import { spacing } from '../../theme/theme';
 
 interface Recipient {
